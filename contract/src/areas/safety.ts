@@ -1,0 +1,113 @@
+import {z} from 'zod';
+import type {EndpointTable} from '../endpoint';
+import {
+  createListSchema,
+  createRequiredTextSchema,
+  emptySchema,
+  idRequestSchema,
+  idSchema,
+  timeSchema,
+} from '../fields';
+import {limits} from '../limits';
+
+const userRequestSchema = z.object({userId: idSchema});
+
+/** A block or a suspension. `name` is the person's name when it was imposed. */
+const restrictionSchema = z.object({
+  userId: idSchema,
+  name: z.string(),
+  createdAt: timeSchema,
+});
+
+const reportSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['profile', 'message']),
+  subjectId: idSchema,
+  subjectName: z.string(),
+  reporterName: z.string().nullable(),
+  reason: z.string(),
+  content: z.string(),
+  photoKey: idSchema.nullable(),
+  createdAt: timeSchema,
+});
+
+export type Restriction = z.infer<typeof restrictionSchema>;
+export type Report = z.infer<typeof reportSchema>;
+
+export const safetyEndpoints = {
+  listBlocks: {
+    method: 'GET',
+    path: '/blocks',
+    access: 'user',
+    summary: 'Lists the people whom the caller has blocked.',
+    response: createListSchema(restrictionSchema),
+  },
+  blockUser: {
+    method: 'POST',
+    path: '/blocks',
+    access: 'user',
+    summary:
+      'Blocks a person silently, both ways, and cancels shared meetings.',
+    request: userRequestSchema,
+    response: restrictionSchema,
+  },
+  unblockUser: {
+    method: 'DELETE',
+    path: '/blocks/:userId',
+    access: 'user',
+    summary: 'Removes the caller’s block.',
+    request: userRequestSchema,
+    response: emptySchema,
+  },
+  createReport: {
+    method: 'POST',
+    path: '/reports',
+    access: 'user',
+    summary:
+      'Reports a profile, or with `messageId` a message received from that person.',
+    request: z.object({
+      userId: idSchema,
+      messageId: idSchema.optional(),
+      reason: createRequiredTextSchema(limits.noteLength),
+    }),
+    response: z.object({id: idSchema}),
+  },
+  listReports: {
+    method: 'GET',
+    path: '/reports',
+    access: 'editor',
+    summary: 'Lists open reports with their copy of what was reported.',
+    response: createListSchema(reportSchema),
+  },
+  closeReport: {
+    method: 'DELETE',
+    path: '/reports/:id',
+    access: 'editor',
+    summary: 'Closes a report and erases its copy.',
+    request: idRequestSchema,
+    response: emptySchema,
+  },
+  listSuspensions: {
+    method: 'GET',
+    path: '/suspensions',
+    access: 'editor',
+    summary: 'Lists suspended people.',
+    response: createListSchema(restrictionSchema),
+  },
+  suspendUser: {
+    method: 'POST',
+    path: '/suspensions',
+    access: 'editor',
+    summary: 'Suspends a person from networking and Q&A.',
+    request: userRequestSchema,
+    response: restrictionSchema,
+  },
+  liftSuspension: {
+    method: 'DELETE',
+    path: '/suspensions/:userId',
+    access: 'editor',
+    summary: 'Lifts a suspension.',
+    request: userRequestSchema,
+    response: emptySchema,
+  },
+} as const satisfies EndpointTable;
