@@ -1,0 +1,28 @@
+import type {EncodedFile} from '@foyer/contract';
+import Papa from 'papaparse';
+
+// Excel reads a CSV file as UTF-8 only when it starts with this mark.
+const BYTE_ORDER_MARK = '\uFEFF';
+
+// Papa Parse's default pattern misses a formula that contains a line break.
+const FORMULA_PREFIX = /^[=+\-@\t\r]/;
+
+export function encodeFile(
+  fileName: string,
+  contentType: string,
+  content: string | Buffer,
+): EncodedFile {
+  return {
+    fileName,
+    contentType,
+    base64: Buffer.from(content).toString('base64'),
+  };
+}
+
+/** Formats a CSV file in which a spreadsheet evaluates no cell as a formula. */
+export function formatCsv(headers: string[], rows: unknown[][]): string {
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse([headers, ...rows], {escapeFormulae: FORMULA_PREFIX})
+  );
+}
