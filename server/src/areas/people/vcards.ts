@@ -1,0 +1,57 @@
+import type {EncodedFile, Profile} from '@foyer/contract';
+import sql from 'sql-template-tag';
+import VCard from 'vcard-creator';
+import type {Queryable} from '../../platform/database';
+import {ApiError} from '../../platform/errors';
+import {encodeFile} from '../../platform/files';
+import {listConnections} from './connections';
+import {queryProfiles} from './directory';
+
+function formatVcard({name, title, company, contact}: Profile): string {
+  const card = new VCard().addName({givenName: name});
+  if (company) {
+    card.addCompany({name: company});
+  }
+  if (title) {
+    card.addJobtitle(title);
+  }
+  if (contact?.email) {
+    card.addEmail({address: contact.email});
+  }
+  if (contact?.phone) {
+    card.addPhoneNumber({number: contact.phone});
+  }
+  if (contact?.link) {
+    card.addUrl({url: contact.link});
+  }
+  return card.toString();
+}
+
+/** Private notes are left out, because a contact card is often passed on. */
+export async function exportVcards(
+  database: Queryable,
+  userId: string,
+  personId: string | undefined,
+  now: Date,
+): Promise<EncodedFile> {
+  const connections = await listConnections(
+    database,
+    userId,
+    personId ? sql`person.id = ${personId}` : undefined,
+  );
+  if (connections.length === 0) {
+    throw new ApiError('not_found', 'There are no connections to share.');
+  }
+  const personIds = connections.map(connection => connection.person.id);
+  const profiles = await queryProfiles(
+    database,
+    userId,
+    sql`person.id = ANY(${personIds})`,
+    now,
+  );
+  return encodeFile(
+    'foyer-contacts.vcf',
+    'text/vcard',
+    profiles.map(formatVcard).join(''),
+  );
+}

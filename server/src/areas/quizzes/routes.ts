@@ -1,0 +1,34 @@
+import {
+  defineRoute,
+  defineWriteRoute,
+  type Area,
+} from '../../platform/http/route';
+import {startQuiz, submitQuiz} from './attempts';
+import {findSponsorQuiz, saveQuiz} from './editing';
+import {getLeaderboard} from './leaderboard';
+
+export function createQuizArea(): Area {
+  return {
+    routes: [
+      defineWriteRoute('startQuiz', ({transaction, caller, input}) =>
+        startQuiz(transaction, caller.userId, input.standCode),
+      ),
+
+      defineWriteRoute('submitQuiz', ({transaction, caller, input, now}) =>
+        submitQuiz(transaction, caller.userId, input, now),
+      ),
+
+      defineRoute('getLeaderboard', ({database, caller}) =>
+        getLeaderboard(database, caller),
+      ),
+
+      defineRoute('getMyQuiz', async ({database, caller}) => ({
+        quiz: (await findSponsorQuiz(database, caller.sponsorId)) ?? null,
+      })),
+
+      defineWriteRoute('saveQuiz', ({transaction, caller, input}) =>
+        saveQuiz(transaction, caller.sponsorId, input),
+      ),
+    ],
+  };
+}
