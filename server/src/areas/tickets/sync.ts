@@ -72,6 +72,17 @@ function mergeHolder(ticket: TicketRecord, incoming: SourceTicket): Merge {
       ],
     };
   }
+  if (
+    ticket.isHolderLocked &&
+    (incoming.name !== ticket.name || incoming.company !== ticket.company)
+  ) {
+    return {
+      ticket,
+      conflicts: [
+        `The ticket of ${ticket.email} keeps the name and company that staff entered.`,
+      ],
+    };
+  }
   return {ticket: assignHolder(ticket, incoming), conflicts: []};
 }
 
