@@ -1,0 +1,9 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="42"
+    android:viewportHeight="42">
+    <group android:translateX="-11" android:translateY="-11.5">
+        <path android:fillColor="#FFFFFF" android:pathData="M18,50 V29 a14,14 0 0 1 28,0 v21 h-5 V33 a6,6 0 0 0 -12,0 v17 Z" />
+    </group>
+</vector>
