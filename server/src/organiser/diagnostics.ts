@@ -25,7 +25,11 @@ export function parseInput<Output>(
   schema: z.ZodType<Output>,
   input: unknown,
 ): Output {
-  const result = schema.safeParse(input, {reportInput: true});
+  const result = schema.safeParse(input, {
+    reportInput: true,
+    error: issue =>
+      issue.input === undefined ? 'This is missing.' : undefined,
+  });
   if (!result.success) {
     const messages = result.error.issues.map(describeIssue);
     throw new InputError(truncateList(messages, MAX_ISSUES).join('\n'));

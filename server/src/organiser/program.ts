@@ -57,11 +57,12 @@ function addImportCommands(
     .addOption(createColumnOption())
     .addOption(createSheetOption())
     .option('--list <name>', 'keep this file’s tickets apart from other files’')
-    .option('--revoke-missing', 'revoke tickets that the file no longer lists');
+    .option('--revoke-missing', 'revoke tickets that the file omits');
   addImportCommand('sponsors', importSponsors)
     .description('import sponsors and their logos from CSV or XLSX')
     .addOption(createColumnOption())
-    .addOption(createSheetOption());
+    .addOption(createSheetOption())
+    .option('--remove-missing', 'remove sponsors that the file omits');
 }
 
 function addAccessCommands(

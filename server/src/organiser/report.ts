@@ -4,9 +4,11 @@ const MAX_LISTED_ITEMS = 100;
 const MAX_QUOTED_LENGTH = 80;
 
 export function quoteText(text: string): string {
-  return text.length > MAX_QUOTED_LENGTH
-    ? `"${text.slice(0, MAX_QUOTED_LENGTH)}…"`
-    : `"${text}"`;
+  return JSON.stringify(
+    text.length > MAX_QUOTED_LENGTH
+      ? `${text.slice(0, MAX_QUOTED_LENGTH)}…`
+      : text,
+  );
 }
 
 export function truncateList(items: string[], maxLength: number): string[] {

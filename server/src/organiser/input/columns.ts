@@ -26,9 +26,12 @@ function findColumn(keys: string[], header: string): number[] {
 
 function findNumberedColumns(keys: string[], header: string): number[] {
   const expectedKey = getKeywordKey(header);
-  return keys.flatMap((key, index) =>
-    key.replace(/\d/g, '') === expectedKey ? [index] : [],
-  );
+  return [...keys.entries()]
+    .filter(([, key]) => key.replace(/\d/g, '') === expectedKey)
+    .sort(([, first], [, second]) =>
+      first.localeCompare(second, 'en', {numeric: true}),
+    )
+    .map(([index]) => index);
 }
 
 /** Maps each field that has a column in `headerRow` to the indexes of its columns. */

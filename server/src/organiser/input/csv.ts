@@ -1,6 +1,9 @@
 import Papa from 'papaparse';
 import {InputError} from '../diagnostics';
 
+// A table copied from a chat or a Markdown page keeps the lines that fenced it.
+const CODE_FENCE = /^```\w*$/gm;
+
 function detectDelimiter(text: string): string {
   return Papa.parse(text, {
     preview: 1,
@@ -17,7 +20,7 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 
 /** Keeps empty rows, so that an index gives the row number that a spreadsheet shows. */
 export function parseCsv(fileText: string): string[][] {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = fileText.replace(/\r\n?/g, '\n').replace(CODE_FENCE, '');
   const delimiter = detectDelimiter(text);
   const {data, errors} = Papa.parse<string[]>(
     removeSpacesBeforeQuotes(text, delimiter),

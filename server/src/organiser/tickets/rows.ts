@@ -10,10 +10,11 @@ import {
 import {findDuplicates} from '../grouping';
 import type {Row} from '../input/table';
 import {quoteText} from '../report';
-import type {Seller, TicketField} from './sellers';
-import {findVoidReason} from './status';
+import type {TicketField} from './headers';
+import {isRoundedNumber, removeNumberFormatting} from './numbers';
+import type {Seller} from './sellers';
+import {findVoidReason, statusFields} from './status';
 
-const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const UNASSIGNED_EMAIL = /^(info requested)?$/i;
 const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|prof|sir|dame)\.?$/i;
 
@@ -26,12 +27,12 @@ type Cells = Row<TicketField>['cells'];
 export type TicketRow = Located & {ticket: z.infer<typeof rowTicketSchema>};
 
 function getTicketId({order, id}: Cells): string | null {
-  if (ROUNDED_NUMBER.test(id)) {
+  if (isRoundedNumber(id)) {
     throw new InputError(
       `A spreadsheet has rounded the ticket’s id to ${id}. Export the file again and import it without resaving it.`,
     );
   }
-  return id ? compact([order, id]).join('-') : null;
+  return id ? compact([order, removeNumberFormatting(id)]).join('-') : null;
 }
 
 function getHolderName({name, firstName, lastName}: Cells): string {
@@ -75,7 +76,7 @@ function clearUnusableBarcodes(
   }
 
   rows
-    .filter(row => ROUNDED_NUMBER.test(row.ticket.barcode ?? ''))
+    .filter(row => isRoundedNumber(row.ticket.barcode ?? ''))
     .forEach(row => clearBarcode(row, 'a spreadsheet has rounded it'));
   findDuplicates(rows, row => row.ticket.barcode)
     .flat()
@@ -87,7 +88,9 @@ export function parseTicketRows(
   seller: Seller,
   diagnostics: Diagnostics,
 ): TicketRow[] {
-  const hasStatuses = rows.some(row => row.cells.status);
+  const usedStatusFields = statusFields.filter(field =>
+    rows.some(row => row.cells[field]),
+  );
 
   function parseRow(row: Row<TicketField>): TicketRow | undefined {
     const {cells, location} = row;
@@ -100,7 +103,8 @@ export function parseTicketRows(
       diagnostics.addNote(row, 'Skipped, no e-mail address');
       return undefined;
     }
-    const voidReason = findVoidReason(cells, seller, hasStatuses);
+    const statuses = usedStatusFields.map(field => cells[field]);
+    const voidReason = findVoidReason(cells.void, statuses, seller);
     if (voidReason) {
       diagnostics.addNote(row, `Not valid for entry, ${voidReason}`);
     }
@@ -112,7 +116,9 @@ export function parseTicketRows(
       company: cells.company,
       type: cells.type || undefined,
       barcode:
-        (seller.extractBarcode?.(cells.barcode) ?? cells.barcode) || null,
+        (seller.extractBarcode?.(cells.barcode) ??
+          removeNumberFormatting(cells.barcode)) ||
+        null,
       status: voidReason ? 'revoked' : 'valid',
     });
     return {location, ticket};

@@ -1,83 +1,6 @@
 import type {Layout} from '../input/columns';
 import {getKeywordKey} from '../input/text';
-
-// Shared by all sellers, so that an unrecognised export cannot turn void tickets valid.
-const commonHeaders = {
-  email: [
-    'Attendee email',
-    'Ticket email',
-    'Email',
-    'Email address',
-    'Attendee email address',
-    'Work email',
-    'Guest email',
-    'Delegate email',
-    'Mail',
-  ],
-  name: [
-    'Attendee name',
-    'Ticket full name',
-    'Full name',
-    'Name',
-    'Guest name',
-    'Delegate name',
-    'Attendee',
-    'Guest',
-    'Delegate',
-  ],
-  firstName: [
-    'Attendee first name',
-    'Attendee name: Given name',
-    'Ticket first name',
-    'First name',
-    'Given name',
-    'Forename',
-  ],
-  lastName: [
-    'Attendee last name',
-    'Attendee surname',
-    'Attendee name: Family name',
-    'Ticket last name',
-    'Last name',
-    'Family name',
-    'Surname',
-  ],
-  title: ['Job title', 'Ticket job title', 'Position', 'Title'],
-  company: [
-    'Attendee company',
-    'Ticket company name',
-    'Company',
-    'Company name',
-    'Organisation',
-    'Organization',
-  ],
-  type: [
-    'Ticket type',
-    'Ticket name',
-    'Product name',
-    'Product',
-    'Ticket',
-    'Type',
-  ],
-  status: [
-    'Attendee status',
-    'Approval status',
-    'Ticket status',
-    'Status',
-    'Order status',
-    'Payment status',
-  ],
-  void: ['Void status', 'Blocked', 'Void', 'Voided', 'Cancelled', 'Refunded'],
-  addOnTo: ['Add-on to position ID'],
-  barcode: ['Barcode'],
-  id: ['Ticket ID', 'Ticket number', 'Ticket reference', 'ID'],
-  /** Set where `id` is unique only within an order. */
-  order: [] as string[],
-  /** Set where a ticket with no address of its own belongs to the buyer. */
-  buyerEmail: [] as string[],
-};
-
-export type TicketField = keyof typeof commonHeaders;
+import {commonHeaders, type TicketField} from './headers';
 
 export type Seller = {
   /** Stored as each ticket's source, so it must not change. */
@@ -119,7 +42,11 @@ const sellers: Seller[] = [
   {
     name: 'Luma',
     identifyingHeaders: ['qr_code_url'],
-    headers: {id: ['guest_id', 'api_id'], barcode: ['qr_code_url']},
+    headers: {
+      id: ['guest_id', 'api_id'],
+      barcode: ['qr_code_url'],
+      payment: [],
+    },
     onlyValidStatus: 'approved',
   },
   {

@@ -1,7 +1,9 @@
 import {InputError} from '../diagnostics';
 import {getKeywordKey} from '../input/text';
 import {quoteText} from '../report';
-import type {Seller, TicketField} from './sellers';
+import type {Seller} from './sellers';
+
+export const statusFields = ['status', 'payment'] as const;
 
 function createKeywordSet(keywords: string): Set<string> {
   return new Set(keywords.split(',').map(getKeywordKey));
@@ -9,40 +11,41 @@ function createKeywordSet(keywords: string): Set<string> {
 
 const validStatuses = createKeywordSet(`
   valid, active, approved, attending, checked in, checked out, complete,
-  completed, confirmed, free, going, issued, paid, registered`);
+  completed, confirmed, free, going, issued, paid, registered, yes, true`);
 
 const voidStatuses = createKeywordSet(`
   cancelled, canceled, awaiting payment, blocked, declined, deleted, expired,
   invited, not attending, not paid, pending, pending approval, refunded,
-  rejected, revoked, transferred, unpaid, void, voided, waitlist, waitlisted`);
+  rejected, revoked, transferred, unpaid, void, voided, waitlist, waitlisted,
+  no, false`);
 
 const unsetFlags = new Set(['', 'no', 'n', 'false', '0']);
 
-/** Says why a row is not a valid ticket, or returns undefined if it is one. */
-export function findVoidReason(
-  cells: Record<TicketField, string>,
-  {onlyValidStatus}: Seller,
-  hasStatuses: boolean,
-): string | undefined {
-  if (!unsetFlags.has(getKeywordKey(cells.void))) {
-    return 'marked void or blocked';
-  }
-  if (!hasStatuses) {
-    return undefined;
-  }
-  const status = getKeywordKey(cells.status);
-  const reason = `status ${quoteText(cells.status)}`;
+function isValidStatus(status: string, {onlyValidStatus}: Seller): boolean {
+  const key = getKeywordKey(status);
   if (onlyValidStatus) {
-    return status === onlyValidStatus ? undefined : reason;
-  }
-  if (validStatuses.has(status)) {
-    return undefined;
-  }
-  if (voidStatuses.has(status)) {
-    return reason;
+    return key === onlyValidStatus;
   }
   // Either guess does harm: one admits an unpaid guest, the other cancels a guest's meetings.
-  throw new InputError(
-    `The ${reason} is unknown. Change it to "valid" or "cancelled".`,
-  );
+  if (!validStatuses.has(key) && !voidStatuses.has(key)) {
+    throw new InputError(
+      `The status ${quoteText(status)} is unknown. Change it to "valid" or "cancelled".`,
+    );
+  }
+  return validStatuses.has(key);
+}
+
+/** Says why a row is not a valid ticket, or returns undefined if it is one. */
+export function findVoidReason(
+  voidFlag: string,
+  statuses: string[],
+  seller: Seller,
+): string | undefined {
+  if (!unsetFlags.has(getKeywordKey(voidFlag))) {
+    return 'marked void or blocked';
+  }
+  const voidStatus = statuses.find(status => !isValidStatus(status, seller));
+  return voidStatus === undefined
+    ? undefined
+    : `status ${quoteText(voidStatus)}`;
 }

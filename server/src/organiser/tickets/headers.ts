@@ -1,0 +1,71 @@
+// Shared by all sellers, so that an unrecognised export cannot turn void tickets valid.
+export const commonHeaders = {
+  email: [
+    'Attendee email',
+    'Ticket email',
+    'Email',
+    'Email address',
+    'Attendee email address',
+    'Work email',
+    'Guest email',
+    'Delegate email',
+    'Mail',
+  ],
+  name: [
+    'Attendee name',
+    'Ticket full name',
+    'Full name',
+    'Name',
+    'Guest name',
+    'Delegate name',
+    'Attendee',
+    'Guest',
+    'Delegate',
+  ],
+  firstName: [
+    'Attendee first name',
+    'Attendee name: Given name',
+    'Ticket first name',
+    'First name',
+    'Given name',
+    'Forename',
+  ],
+  lastName: [
+    'Attendee last name',
+    'Attendee surname',
+    'Attendee name: Family name',
+    'Ticket last name',
+    'Last name',
+    'Family name',
+    'Surname',
+  ],
+  title: ['Job title', 'Ticket job title', 'Position', 'Title'],
+  company: [
+    'Attendee company',
+    'Ticket company name',
+    'Company',
+    'Company name',
+    'Organisation',
+    'Organization',
+  ],
+  type: [
+    'Ticket type',
+    'Ticket name',
+    'Product name',
+    'Product',
+    'Ticket',
+    'Type',
+  ],
+  status: ['Attendee status', 'Approval status', 'Ticket status', 'Status'],
+  payment: ['Payment status', 'Order status', 'Paid'],
+  void: ['Void status', 'Blocked', 'Void', 'Voided', 'Cancelled', 'Refunded'],
+  addOnTo: ['Add-on to position ID'],
+  barcode: ['Barcode'],
+  id: ['Ticket ID', 'Ticket number', 'Ticket reference', 'ID'],
+  /** Set where `id` is unique only within an order. */
+  order: [] as string[],
+  /** Set where a ticket with no address of its own belongs to the buyer. */
+  buyerEmail: [] as string[],
+};
+
+export type TicketField = keyof typeof commonHeaders;
