@@ -97,6 +97,7 @@ module.exports = [
         {allowExpressions: true},
       ],
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-import-type-side-effects': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },

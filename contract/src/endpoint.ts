@@ -39,7 +39,7 @@ export type HttpRequest = {
 /** Splits `request` into the path parameters and the query or body of `endpoint`. */
 export function buildHttpRequest(
   {method, path}: Endpoint,
-  request: object | void,
+  request: unknown,
 ): HttpRequest {
   const fields: Record<string, unknown> = {...(request ?? {})};
   const url = path.replace(PATH_PARAMETER, (_match, name: string) => {

@@ -32,6 +32,13 @@ export function formatUkDay(instant: Instant): string {
   return formatInTimeZone(instant, UK_TIME_ZONE, 'EEEE d MMMM yyyy');
 }
 
+/** Example: "09:05" on the same UK day as `now`, otherwise "17 Mar, 09:05". */
+export function formatUkMoment(instant: Instant, now: Instant): string {
+  return getUkDate(instant) === getUkDate(now)
+    ? formatUkClock(instant)
+    : formatInTimeZone(instant, UK_TIME_ZONE, 'd MMM, HH:mm');
+}
+
 /** Example: "2027-03-18". */
 export function getUkDate(instant: Instant): string {
   return formatInTimeZone(instant, UK_TIME_ZONE, 'yyyy-MM-dd');

@@ -3,6 +3,7 @@ import type {EndpointTable} from '../endpoint';
 import {
   createListSchema,
   createRequiredTextSchema,
+  fileSchema,
   idSchema,
   timeSchema,
 } from '../fields';
@@ -98,6 +99,13 @@ export const quizEndpoints = {
     access: 'sponsor',
     summary: 'Returns the sponsor’s quiz with its answers and stand code.',
     response: z.object({quiz: quizSchema.nullable()}),
+  },
+  exportStandCode: {
+    method: 'GET',
+    path: '/sponsor/quiz/code',
+    access: 'sponsor',
+    summary: 'Returns the stand code as a PNG of its QR code.',
+    response: fileSchema,
   },
   saveQuiz: {
     method: 'PUT',

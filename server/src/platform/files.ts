@@ -1,5 +1,6 @@
 import type {EncodedFile} from '@foyer/contract';
 import Papa from 'papaparse';
+import QRCode from 'qrcode';
 
 // Excel reads a CSV file as UTF-8 only when it starts with this mark.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -24,5 +25,16 @@ export function formatCsv(headers: string[], rows: unknown[][]): string {
   return (
     BYTE_ORDER_MARK +
     Papa.unparse([headers, ...rows], {escapeFormulae: FORMULA_PREFIX})
+  );
+}
+
+export async function encodeQrImage(
+  fileName: string,
+  text: string,
+): Promise<EncodedFile> {
+  return encodeFile(
+    fileName,
+    'image/png',
+    await QRCode.toBuffer(text, {scale: 24}),
   );
 }

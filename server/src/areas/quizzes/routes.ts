@@ -1,3 +1,5 @@
+import {requireFound} from '../../platform/errors';
+import {encodeQrImage} from '../../platform/files';
 import {
   defineRoute,
   defineWriteRoute,
@@ -25,6 +27,16 @@ export function createQuizArea(): Area {
       defineRoute('getMyQuiz', async ({database, caller}) => ({
         quiz: (await findSponsorQuiz(database, caller.sponsorId)) ?? null,
       })),
+
+      defineRoute('exportStandCode', async ({database, caller}) => {
+        const quiz = requireFound(
+          await findSponsorQuiz(database, caller.sponsorId),
+        );
+        return encodeQrImage(
+          `stand-code-${quiz.standCode}.png`,
+          quiz.standCode,
+        );
+      }),
 
       defineWriteRoute('saveQuiz', ({transaction, caller, input}) =>
         saveQuiz(transaction, caller.sponsorId, input),

@@ -1,4 +1,5 @@
 import type {ServerContext} from '../../platform/context';
+import {encodeQrImage} from '../../platform/files';
 import {toList} from '../../platform/http/lists';
 import {
   defineRoute,
@@ -14,7 +15,7 @@ import {
 } from './desk';
 import {syncTickets} from './sync';
 import {getOwnTicket} from './tickets';
-import {buildTicketImage, buildWalletPass} from './walletPass';
+import {buildWalletPass} from './walletPass';
 
 export function createTicketArea({wallet}: ServerContext): Area {
   return {
@@ -34,7 +35,10 @@ export function createTicketArea({wallet}: ServerContext): Area {
                 wallet,
               )),
             }
-          : {kind: 'image' as const, ...(await buildTicketImage(ticket))};
+          : {
+              kind: 'image' as const,
+              ...(await encodeQrImage('foyer-ticket.png', ticket.qrPayload)),
+            };
       }),
 
       defineRoute('searchTickets', async ({database, input}) =>

@@ -8,7 +8,6 @@ import {
 } from '@foyer/contract';
 import {once} from 'es-toolkit';
 import {PKPass} from 'passkit-generator';
-import QRCode from 'qrcode';
 import sharp from 'sharp';
 import {encodeFile} from '../../platform/files';
 import {resolveServerPath} from '../../platform/paths';
@@ -76,12 +75,4 @@ export async function buildWalletPass(
     {startDate: opensAt, endDate: parseUkTime(event.date, event.closesAt)},
   ]);
   return encodeFile('ticket.pkpass', pass.mimeType, pass.getAsBuffer());
-}
-
-export async function buildTicketImage(ticket: Ticket): Promise<EncodedFile> {
-  return encodeFile(
-    'foyer-ticket.png',
-    'image/png',
-    await QRCode.toBuffer(ticket.qrPayload, {scale: 16}),
-  );
 }
