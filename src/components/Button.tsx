@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {
   ActivityIndicator,
@@ -15,7 +16,8 @@ type Variant =
 
 type Props = {
   label: string;
-  onPress: () => void;
+  /** If it returns a promise, the button is busy until that settles. */
+  onPress: () => unknown;
   variant?: Variant;
   icon?: LucideIcon;
   /** Replaces `label` for screen readers when several buttons share one label. */
@@ -40,17 +42,28 @@ export function Button({
   variant = 'filled',
   icon: Icon,
   accessibilityLabel = label,
-  isBusy = false,
+  isBusy: isOwnerBusy = false,
   isDisabled = false,
   style,
 }: Props): ReactElement {
+  const [isPending, setIsPending] = useState(false);
+  const isBusy = isOwnerBusy || isPending;
   const color = labelColors[variant];
+
+  function handlePress(): void {
+    const result = onPress();
+    if (result instanceof Promise) {
+      setIsPending(true);
+      result.finally(() => setIsPending(false));
+    }
+  }
+
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.button, styles[variant], style]}>
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette[color]} />
