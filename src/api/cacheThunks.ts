@@ -1,0 +1,84 @@
+import {
+  type Access,
+  type EndpointName,
+  endpoints,
+  type ResourceName,
+} from '@foyer/contract';
+import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import type {QueryCacheKey} from '@reduxjs/toolkit/query';
+import {baseApi} from './baseApi';
+import {isRefusal} from './failure';
+
+type ApiState = {api: ReturnType<typeof baseApi.reducer>};
+
+type ApiThunk<Value> = ThunkAction<Value, ApiState, unknown, UnknownAction>;
+
+export type ActiveQuery = {
+  name: EndpointName;
+  request: unknown;
+  hasFailed: boolean;
+};
+
+/** Lists the queries that a mounted component subscribes to. */
+export function selectActiveQueries({api}: ApiState): ActiveQuery[] {
+  return Object.entries(api.queries)
+    .filter(
+      ([cacheKey]) => Object.keys(api.subscriptions[cacheKey] ?? {}).length > 0,
+    )
+    .map(([, query]) => ({
+      name: query?.endpointName as EndpointName,
+      request: query?.originalArgs,
+      hasFailed: query?.error !== undefined && !isRefusal(query.error),
+    }));
+}
+
+/** Unlike tag invalidation, this keeps the cached data of screens that are not open. */
+export function refetchQuery({
+  name,
+  request,
+}: ActiveQuery): ApiThunk<Promise<unknown>> {
+  return async dispatch =>
+    dispatch(
+      baseApi.util.prefetch(name as never, request as never, {force: true}),
+    );
+}
+
+export function refetchActiveQueries(): ApiThunk<Promise<unknown>> {
+  return (dispatch, getState) =>
+    Promise.all(
+      selectActiveQueries(getState()).map(query =>
+        dispatch(refetchQuery(query)),
+      ),
+    );
+}
+
+/** Dispatch after patching the cache: a response already in flight would overwrite the patch with older data. */
+export function refetchIfInFlight(
+  name: EndpointName,
+  tag: ResourceName | {type: ResourceName; id: string},
+): ApiThunk<void> {
+  return (dispatch, getState) => {
+    if (
+      Object.values(getState().api.queries).some(
+        query => query?.endpointName === name && query.status === 'pending',
+      )
+    ) {
+      dispatch(baseApi.util.invalidateTags([tag]));
+    }
+  };
+}
+
+/** Removes the cached responses of every endpoint that needs `access`. */
+export function removeCachedQueries(access: Access): ApiThunk<void> {
+  return (dispatch, getState) => {
+    for (const [cacheKey, query] of Object.entries(getState().api.queries)) {
+      if (endpoints[query?.endpointName as EndpointName]?.access === access) {
+        dispatch(
+          baseApi.internalActions.removeQueryResult({
+            queryCacheKey: cacheKey as QueryCacheKey,
+          }),
+        );
+      }
+    }
+  };
+}

@@ -1,0 +1,55 @@
+import type {EndpointName} from '@foyer/contract';
+import {orderBy} from 'es-toolkit';
+import type {baseApi} from '../api/baseApi';
+import {isRefusal} from '../api/failure';
+
+type Queries = ReturnType<typeof baseApi.reducer>['queries'];
+
+// Android cannot read back a stored value of about 2 MB, and a character takes up to three bytes.
+export const MAX_PERSISTED_CHARACTERS = 600_000;
+export const MAX_PERSISTED_QUERIES = 60;
+
+// Offline use depends on these, so they are kept before any other.
+const ESSENTIAL_QUERIES: string[] = [
+  'getMe',
+  'getMyTicket',
+  'getAgenda',
+  'listReminders',
+  'listMeetings',
+  'listAnnouncements',
+] satisfies EndpointName[];
+
+/** Selects the essential queries, then the most recent ones, up to the size limits. */
+export function selectPersistedQueries(
+  queries: Queries,
+): Record<string, unknown> {
+  const candidates = Object.entries(queries).flatMap(([cacheKey, query]) =>
+    query?.data !== undefined && !isRefusal(query.error)
+      ? [{cacheKey, query}]
+      : [],
+  );
+  const rankedCandidates = orderBy(
+    candidates,
+    [
+      ({query}) => ESSENTIAL_QUERIES.includes(String(query.endpointName)),
+      ({query}) => query.fulfilledTimeStamp,
+    ],
+    ['desc', 'desc'],
+  );
+
+  const persistedQueries: Record<string, unknown> = {};
+  let remainingCharacters = MAX_PERSISTED_CHARACTERS;
+  for (const {cacheKey, query} of rankedCandidates.slice(
+    0,
+    MAX_PERSISTED_QUERIES,
+  )) {
+    // A query that is refetching still holds data, but only a settled one is rehydrated.
+    const settledQuery = {...query, status: 'fulfilled', error: undefined};
+    const {length} = JSON.stringify([cacheKey, settledQuery]);
+    if (length <= remainingCharacters) {
+      persistedQueries[cacheKey] = settledQuery;
+      remainingCharacters -= length;
+    }
+  }
+  return persistedQueries;
+}
