@@ -1,0 +1,163 @@
+import {
+  formatUkClock,
+  limits,
+  listSlotTimes,
+  type Person,
+  type Session,
+  SLOT_MS,
+} from '@foyer/contract';
+import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
+import {type ReactElement, useState} from 'react';
+import {useAgendaState} from '../api/agenda';
+import {toFailure} from '../api/failure';
+import {
+  useListBusySlotsQuery,
+  useRequestMeetingMutation,
+} from '../api/meetings';
+import {Button} from '../components/Button';
+import {ChoiceChip, ChoiceGroup} from '../components/ChoiceChip';
+import {EmptyState} from '../components/EmptyState';
+import {Notice} from '../components/Notice';
+import {Sheet} from '../components/Sheet';
+import {SlotPicker} from '../components/SlotPicker';
+import {FieldError, TextField} from '../components/TextField';
+import {TimeField} from '../components/TimeField';
+import {showToast} from '../components/toasts';
+import {useNow} from '../store/useNow';
+import {useReminderLeads} from '../sync/reminderLeads';
+
+type Props = {
+  invitee: Pick<Person, 'id' | 'name'>;
+  initialPlace?: string;
+  onSent?: () => void;
+  onClose: () => void;
+};
+
+export function MeetingRequestSheet({
+  invitee,
+  initialPlace,
+  onSent,
+  onClose,
+}: Props): ReactElement {
+  const agenda = useAgendaState().data;
+  const now = useNow();
+  const reminderLeads = useReminderLeads();
+  const busySlots = useListBusySlotsQuery({id: invitee.id});
+  const [requestMeeting, {error}] = useRequestMeetingMutation();
+  const meetingPoints = agenda?.event.meetingPoints ?? [];
+  const [chosenTime, setChosenTime] = useState<string>();
+  const [place, setPlace] = useState(initialPlace ?? meetingPoints[0] ?? '');
+  const [note, setNote] = useState('');
+
+  const slots = (agenda ? listSlotTimes(agenda.event) : []).map(time => ({
+    startsAt: time,
+    isAvailable:
+      Date.parse(time) > now && !busySlots.data?.items.includes(time),
+  }));
+  const startsAt = chosenTime ?? slots.find(slot => slot.isAvailable)?.startsAt;
+  const isAvailable = slots.some(
+    slot => slot.startsAt === startsAt && slot.isAvailable,
+  );
+  const remindedSession = agenda?.sessions.find(
+    session =>
+      startsAt &&
+      reminderLeads?.has(session.id) &&
+      overlapsSlot(session, startsAt),
+  );
+  const failure = error ?? busySlots.error;
+
+  async function sendRequest(slotTime: string): Promise<void> {
+    const {data} = await requestMeeting({
+      inviteeId: invitee.id,
+      startsAt: slotTime,
+      place,
+      note,
+    });
+    if (data) {
+      showToast(`Request sent to ${invitee.name}`);
+      onSent?.();
+      onClose();
+    }
+  }
+
+  const footer = startsAt && (
+    <>
+      <FieldError message={failure && toFailure(failure).message} />
+      <Button
+        label={
+          isAvailable
+            ? `Send request for ${formatUkClock(startsAt)}`
+            : 'Choose a free time'
+        }
+        isDisabled={!isAvailable || place.trim() === ''}
+        onPress={() => sendRequest(startsAt)}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={`Meet ${invitee.name}`}
+      hasUnsavedText={note !== ''}
+      footer={footer}
+      onClose={onClose}>
+      {startsAt ? (
+        <>
+          <SlotPicker slots={slots} value={startsAt} onChange={setChosenTime} />
+          {remindedSession && (
+            <Notice
+              text={`This overlaps “${remindedSession.title}”, which you set a reminder for.`}
+            />
+          )}
+          <TimeField
+            label="Or pick a time"
+            value={startsAt}
+            minuteInterval={15}
+            onChange={setChosenTime}
+          />
+          {meetingPoints.length > 0 && (
+            <ChoiceGroup label="Suggested meeting points" role="radiogroup">
+              {meetingPoints.map(point => (
+                <ChoiceChip
+                  key={point}
+                  role="radio"
+                  label={point}
+                  isChecked={point === place}
+                  onPress={() => setPlace(point)}
+                />
+              ))}
+            </ChoiceGroup>
+          )}
+          <TextField
+            label="Meeting point"
+            value={place}
+            onChangeText={setPlace}
+            maxLength={limits.nameLength}
+          />
+          <TextField
+            label="Note (optional)"
+            multiline
+            value={note}
+            onChangeText={setNote}
+            maxLength={limits.noteLength}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon={CalendarXIcon}
+          title="No free slots left"
+          hint="Send a message to arrange another way to meet."
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function overlapsSlot(session: Session, slotTime: string): boolean {
+  const slotStart = Date.parse(slotTime);
+  return (
+    !session.isCancelled &&
+    Date.parse(session.startsAt) < slotStart + SLOT_MS &&
+    Date.parse(session.endsAt) > slotStart
+  );
+}

@@ -1,0 +1,154 @@
+import {
+  formatCount,
+  formatUkClock,
+  formatUkSlot,
+  HOUR_MS,
+  listSlotTimes,
+  type SponsorSlot,
+} from '@foyer/contract';
+import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import {type ReactElement, useState} from 'react';
+import {useAgendaState} from '../../api/agenda';
+import {toFailure} from '../../api/failure';
+import {
+  useCreateSlotRangeMutation,
+  useListMySlotsQuery,
+  useRemoveSlotMutation,
+} from '../../api/sponsors';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/DetailRow';
+import {EmptyState} from '../../components/EmptyState';
+import {IconButton} from '../../components/IconButton';
+import {Sheet} from '../../components/Sheet';
+import {FieldError} from '../../components/TextField';
+import {TimeField} from '../../components/TimeField';
+import {showToast} from '../../components/toasts';
+import {QueryList} from '../../containers/QueryList';
+import {reportResult} from '../../containers/results';
+import {StackScreen} from '../../containers/StackScreen';
+import {useNow} from '../../store/useNow';
+
+export function SlotsScreen(): ReactElement {
+  const now = useNow();
+  const event = useAgendaState().data?.event;
+  const [removeSlot] = useRemoveSlotMutation();
+  const [isAdding, setIsAdding] = useState(false);
+  const firstTime =
+    event && listSlotTimes(event).find(time => Date.parse(time) > now);
+
+  function renderSlot({id, startsAt, booked}: SponsorSlot): ReactElement {
+    return (
+      <Card>
+        <DetailRow
+          icon={booked ? CalendarCheckIcon : ClockIcon}
+          title={`${formatUkSlot(startsAt)} UK time`}
+          detail={booked ? 'Taken by a demo or meeting' : 'Free'}>
+          {!booked && (
+            <IconButton
+              icon={TrashIcon}
+              label={`Remove the ${formatUkClock(startsAt)} slot`}
+              onPress={async () => reportResult(await removeSlot({id}))}
+            />
+          )}
+        </DetailRow>
+      </Card>
+    );
+  }
+
+  return (
+    <StackScreen
+      title="Demo slots"
+      footer={
+        firstTime && (
+          <Button
+            icon={PlusIcon}
+            label="Add slots"
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }>
+      <QueryList
+        query={useListMySlotsQuery()}
+        selectItems={slots =>
+          slots.filter(slot => Date.parse(slot.startsAt) > now)
+        }
+        getKey={slot => slot.id}
+        renderItem={renderSlot}
+        empty={
+          <EmptyState
+            icon={ClockIcon}
+            title="No slots on offer"
+            hint="Add the times when you can give a 15-minute demo. Each colleague adds their own."
+          />
+        }
+      />
+      {isAdding && firstTime !== undefined && (
+        <SlotRangeSheet
+          firstTime={firstTime}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+function SlotRangeSheet({
+  firstTime,
+  onClose,
+}: {
+  firstTime: string;
+  onClose: () => void;
+}): ReactElement {
+  const [createSlotRange, {error}] = useCreateSlotRangeMutation();
+  const [startsAt, setStartsAt] = useState(firstTime);
+  const [endsAt, setEndsAt] = useState(
+    new Date(Date.parse(firstTime) + HOUR_MS).toISOString(),
+  );
+
+  async function offerRange(): Promise<void> {
+    const {data} = await createSlotRange({startsAt, endsAt});
+    if (data) {
+      showToast(
+        `${formatCount(data.items.length, 'slot')} on offer in that range`,
+      );
+      onClose();
+    }
+  }
+
+  const errorText =
+    endsAt <= startsAt
+      ? 'The end must be after the start.'
+      : error && toFailure(error).message;
+  return (
+    <Sheet
+      title="Add slots"
+      onClose={onClose}
+      footer={
+        <>
+          <FieldError message={errorText} />
+          <Button
+            label="Offer these slots"
+            isDisabled={endsAt <= startsAt}
+            onPress={offerRange}
+          />
+        </>
+      }>
+      <TimeField
+        label="From"
+        value={startsAt}
+        minuteInterval={15}
+        onChange={setStartsAt}
+      />
+      <TimeField
+        label="Until"
+        value={endsAt}
+        minuteInterval={15}
+        onChange={setEndsAt}
+      />
+    </Sheet>
+  );
+}
