@@ -19,7 +19,7 @@ export class ApiClient {
   /** Resolves for every HTTP status. Pass a FormData as `request` to upload. */
   sendRequest(
     name: EndpointName,
-    request?: object | void,
+    request?: unknown,
     idempotencyKey?: string,
   ): Promise<AxiosResponse> {
     return axios.request({

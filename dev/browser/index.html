@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Foyer development</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./panel/panel.css" />
+  </head>
+  <body>
+    <main></main>
+    <script type="module" src="./panel/main.tsx"></script>
+  </body>
+</html>
