@@ -82,7 +82,7 @@ function listHeaderProblems<Field extends string>(
       .filter(field => !columns.has(field))
       .map(
         field =>
-          `No ${field} column was found. Give it the header "${layout.headers[field][0]}", or add --column "${field}=Your header".`,
+          `No ${field} column was found. Give it the header "${layout.headers[field][0]}" in a row above the data, or add --column "${field}=Your header".`,
       ),
   ];
 }

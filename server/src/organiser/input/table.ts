@@ -24,6 +24,8 @@ export type Table = {
 
 export type Row<Field extends string> = Located & {
   cells: Record<Field, string>;
+  /** False when the row has fewer cells than the header. */
+  isComplete: boolean;
 };
 
 async function parseSheets(
@@ -103,23 +105,21 @@ export function readRows<Field extends string>(
   diagnostics: Diagnostics,
 ): Row<Field>[] {
   const columns = matchColumns(header, layout, mappings);
+  const emptyCells = mapValues(layout.headers, () => '');
   return diagnostics.parseRecords(rows, ({location, values}) => {
     if (values.length > header.length) {
       throw new InputError(
         `It has ${values.length} cells, but the header has ${header.length}. Put quotation marks around text that contains the separator.`,
       );
     }
-    const cells = mapValues(layout.headers, (_headers, field) => {
-      const text =
-        columns
-          .get(field)
-          ?.map(index => values[index])
-          .join('\n') ?? '';
-      return layout.multilineFields.includes(field)
+    const cells = {...emptyCells};
+    for (const [field, indexes] of columns) {
+      const text = indexes.map(index => values[index]).join('\n');
+      cells[field] = layout.multilineFields.includes(field)
         ? cleanLines(text)
         : cleanLine(text);
-    });
-    return {location, cells};
+    }
+    return {location, cells, isComplete: values.length === header.length};
   });
 }
 

@@ -16,9 +16,12 @@ export function cleanLines(text: string): string {
   return text.split('\n').map(cleanLine).join('\n').trim();
 }
 
-/** Two spellings of a name or title have the same key if they differ only in case, accents or spacing. */
+/** Two spellings of a name or title have the same key if they differ only in case, accents, spacing or a final full stop. */
 export function getNameKey(name: string): string {
-  return normaliseSearchText(cleanLine(name).normalize('NFKC'));
+  return normaliseSearchText(cleanLine(name).normalize('NFKC')).replace(
+    /\.$/,
+    '',
+  );
 }
 
 /** Reduces a header or status to letters and digits: "Barcode #" equals "barcode_number". */

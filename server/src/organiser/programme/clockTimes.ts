@@ -40,24 +40,23 @@ export function parseClockTime(text: string): number {
 }
 
 /** In "2 - 3 pm" the suffix covers both times, and in "11 - 1 pm" only the end. */
-export function parseRangeStart(startText: string, endText: string): number {
-  if (PM_SUFFIX.test(endText) && UNQUALIFIED_TWELVE_HOUR_TIME.test(startText)) {
-    const afternoonStart = parseClockTime(`${startText} pm`);
-    if (afternoonStart < parseClockTime(endText)) {
-      return afternoonStart;
-    }
-  }
-  return parseClockTime(startText);
+export function qualifyRangeStart(start: string, end: string): string {
+  const afternoonStart = `${start} pm`;
+  const sharesSuffix =
+    PM_SUFFIX.test(end) &&
+    UNQUALIFIED_TWELVE_HOUR_TIME.test(start) &&
+    parseClockTime(afternoonStart) < parseClockTime(end);
+  return sharesSuffix ? afternoonStart : start;
 }
 
 /** Returns minutes. Accepts "45", "45 min", "1h 30m" and "01:30". */
 export function parseDuration(text: string): number {
   const match = text.match(DURATION);
-  if (!match) {
+  const [, hours = 0, minutes = 0] = match ?? [];
+  if (!match || Number(hours) > 24) {
     throw new InputError(
       `Cannot read the duration ${quoteText(text)}. Write it in minutes, like 45.`,
     );
   }
-  const [, hours = 0, minutes = 0] = match;
   return Number(hours) * 60 + Number(minutes);
 }

@@ -6,7 +6,7 @@ import {
   MINUTES_PER_DAY,
   parseClockTime,
   parseDuration,
-  parseRangeStart,
+  qualifyRangeStart,
 } from './clockTimes';
 import {parseDate} from './dates';
 
@@ -59,7 +59,7 @@ function getUkInstant(date: string, minutes: number): Date {
   return parseUkTime(wallTime.slice(0, 10), wallTime.slice(11, 16));
 }
 
-function parseStart({date, start, end}: TimeFields, eventDate: string): Date {
+function parseStart({date, start}: TimeFields, eventDate: string): Date {
   if (ZONED_TIMESTAMP.test(start)) {
     return parseZonedTimestamp(start);
   }
@@ -67,7 +67,7 @@ function parseStart({date, start, end}: TimeFields, eventDate: string): Date {
     splitTimestamp(start);
   return getUkInstant(
     dateText ? parseDate(dateText, eventDate) : eventDate,
-    parseRangeStart(clockText, splitTimestamp(end).clockText),
+    parseClockTime(clockText),
   );
 }
 
@@ -94,7 +94,9 @@ function parseEnd({end, duration}: TimeFields, startsAt: Date): Date | null {
 /** Moves the second half of a start such as "11:00 - 12.00" into `end`. */
 function splitRange(fields: TimeFields): TimeFields {
   const [, start, end] = fields.start.match(TIME_RANGE) ?? [];
-  return start && end ? {...fields, start, end: fields.end || end} : fields;
+  return start && end
+    ? {...fields, start: qualifyRangeStart(start, end), end: fields.end || end}
+    : fields;
 }
 
 /** A time with no offset is UK time, and one with no date is on `eventDate`. */

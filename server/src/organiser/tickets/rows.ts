@@ -12,7 +12,7 @@ import type {Row} from '../input/table';
 import {quoteText} from '../report';
 import type {TicketField} from './headers';
 import {isRoundedNumber, removeNumberFormatting} from './numbers';
-import type {Seller} from './sellers';
+import {guestList, type Seller} from './sellers';
 import {findVoidReason, statusFields} from './status';
 
 const UNASSIGNED_EMAIL = /^(info requested)?$/i;
@@ -102,6 +102,12 @@ export function parseTicketRows(
     if (UNASSIGNED_EMAIL.test(email)) {
       diagnostics.addNote(row, 'Skipped, no e-mail address');
       return undefined;
+    }
+    // A row that was cut short may have lost the cell that voids it.
+    if (seller !== guestList && !row.isComplete) {
+      throw new InputError(
+        'It has fewer cells than the header. Download the export again.',
+      );
     }
     const statuses = usedStatusFields.map(field => cells[field]);
     const voidReason = findVoidReason(cells.void, statuses, seller);
