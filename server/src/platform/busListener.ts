@@ -1,20 +1,17 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import {BUS_CHANNEL, type Bus} from './bus';
+import {repeatUntilStopped, type Stoppable} from './repeat';
 
 const PROBE_INTERVAL_MS = 1000;
 const PROBE_TIMEOUT_MS = 5000;
-
-export type BusListener = {stop(): Promise<void>};
 
 /** Feeds `bus` from a dedicated LISTEN connection, which is probed and reopened when lost. */
 export async function startBusListener(
   databaseUrl: string,
   bus: Bus,
   logger: Logger,
-): Promise<BusListener> {
-  const stopController = new AbortController();
+): Promise<Stoppable> {
   let client: pg.Client | undefined;
 
   async function connectClient(): Promise<void> {
@@ -44,23 +41,18 @@ export async function startBusListener(
     bus.setConnected(false);
   }
 
-  async function probeUntilStopped(): Promise<void> {
-    const {signal} = stopController;
-    while (!signal.aborted) {
-      await (client ? client.query('SELECT 1') : connectClient()).catch(
-        discardClient,
-      );
-      await sleep(PROBE_INTERVAL_MS, undefined, {signal}).catch(() => {});
-    }
-    await client?.end();
-  }
-
   await connectClient();
-  const probing = probeUntilStopped();
+  const probing = repeatUntilStopped(
+    () =>
+      (client ? client.query('SELECT 1') : connectClient()).catch(
+        discardClient,
+      ),
+    PROBE_INTERVAL_MS,
+  );
   return {
-    stop() {
-      stopController.abort();
-      return probing;
+    async stop() {
+      await probing.stop();
+      await client?.end();
     },
   };
 }

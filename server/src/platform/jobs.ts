@@ -1,20 +1,23 @@
+import {noop} from 'es-toolkit';
 import {
   Logger as QueueLogger,
   parseCronItems,
   run,
+  type Runner,
+  type RunnerOptions,
   type Task,
 } from 'graphile-worker';
 import sql from 'sql-template-tag';
 import type {ServerContext} from './context';
 import {createPool, type Queryable} from './database';
+import {repeatUntilStopped, type Stoppable} from './repeat';
 
 const CONCURRENCY = 8;
 const RECOVERY_INTERVAL_MS = 5000;
 const MAX_RETRY_DELAY_SECONDS = 30;
 const MAX_ATTEMPTS = 200;
 
-// Longer than the mailer's time-outs allow a delivery to take.
-const ABANDONED_LOCK_SECONDS = 60;
+const ABANDONED_LOCK_SECONDS = 30;
 
 /** A job runs at least once, and must finish within ABANDONED_LOCK_SECONDS. */
 export type Job<Payload = object> = {
@@ -25,8 +28,6 @@ export type Job<Payload = object> = {
   priority?: number;
   run(context: ServerContext, payload: Payload): Promise<void>;
 };
-
-export type JobRunner = {stop(): Promise<void>};
 
 /** Discards the library's output, which quotes error messages. `startJobRunner` logs failures. */
 export function createQueueLogger(): QueueLogger {
@@ -64,7 +65,7 @@ export async function startJobRunner(
   databaseUrl: string,
   context: ServerContext,
   jobs: Job<never>[],
-): Promise<JobRunner> {
+): Promise<Stoppable> {
   const {database, logger} = context;
 
   function createTask(job: Job<never>): Task {
@@ -79,7 +80,7 @@ export async function startJobRunner(
     {connectionString: databaseUrl, max: CONCURRENCY},
     logger,
   );
-  const runner = await run({
+  const options: RunnerOptions = {
     pgPool: pool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
@@ -90,17 +91,33 @@ export async function startJobRunner(
         schedule ? [{task: name, match: schedule}] : [],
       ),
     ),
-  });
-  const recoveryTimer = setInterval(() => {
-    recoverJobs(database).catch(error =>
-      logger.warn({error}, 'Job recovery failed'),
-    );
-  }, RECOVERY_INTERVAL_MS);
+    // Unbatched, a failure to record a job's outcome is an unhandled rejection, which ends the process.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+  };
+  let runner: Runner | undefined;
+
+  // The runner stops itself when it cannot record an outcome, so it is restarted here.
+  async function superviseRunner(): Promise<void> {
+    if (!runner) {
+      runner = await run(options);
+      runner.promise.catch(noop).finally(() => (runner = undefined));
+    }
+    await recoverJobs(database);
+  }
+
+  await superviseRunner();
+  const supervision = repeatUntilStopped(
+    () =>
+      superviseRunner().catch(error =>
+        logger.warn({error}, 'Job supervision failed'),
+      ),
+    RECOVERY_INTERVAL_MS,
+  );
 
   return {
     async stop() {
-      clearInterval(recoveryTimer);
-      await runner.stop();
+      await supervision.stop();
+      await runner?.stop();
       await pool.end();
     },
   };
