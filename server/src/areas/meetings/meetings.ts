@@ -64,6 +64,9 @@ export async function listMeetings(
       'sponsorName',
       'logoKey',
     ]),
+    // The other person may have written these.
+    ...(row.kind === 'peer' &&
+      !row.isPersonVisible && {place: '', note: null, cancelReason: null}),
     durationMin: limits.slotMinutes,
     counterpart: resolveCounterpart(row, viewerId),
   }));

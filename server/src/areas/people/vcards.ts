@@ -7,13 +7,22 @@ import {encodeFile} from '../../platform/files';
 import {listConnections} from './connections';
 import {queryProfiles} from './directory';
 
+// The library does not escape a lone carriage return, which some parsers read as a line break.
+function toSingleLine(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
 function formatVcard({name, title, company, contact}: Profile): string {
-  const card = new VCard().addName({givenName: name});
+  const [givenName, ...familyNames] = toSingleLine(name).split(' ');
+  const card = new VCard().addName({
+    givenName,
+    familyName: familyNames.join(' '),
+  });
   if (company) {
-    card.addCompany({name: company});
+    card.addCompany({name: toSingleLine(company)});
   }
   if (title) {
-    card.addJobtitle(title);
+    card.addJobtitle(toSingleLine(title));
   }
   if (contact?.email) {
     card.addEmail({address: contact.email});
@@ -22,7 +31,7 @@ function formatVcard({name, title, company, contact}: Profile): string {
     card.addPhoneNumber({number: contact.phone});
   }
   if (contact?.link) {
-    card.addUrl({url: contact.link});
+    card.addUrl({url: toSingleLine(contact.link)});
   }
   return card.toString();
 }
