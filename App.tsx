@@ -1,4 +1,5 @@
-import {type ReactElement, useState} from 'react';
+import {memoize} from 'es-toolkit';
+import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -11,15 +12,16 @@ import {SessionGate} from './src/navigation/SessionGate';
 import {CrashScreen} from './src/screens/Launch/CrashScreen';
 import {createStore} from './src/store/createStore';
 
-export function App({services}: {services: Services}): ReactElement {
-  const [store] = useState(() => createStore(services));
+// Android can remount the root within one runtime, and two stores would overwrite each other's storage.
+const getStore = memoize(createStore);
 
+export function App({services}: {services: Services}): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
         <ServicesContext value={services}>
-          <Provider store={store}>
+          <Provider store={getStore(services)}>
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <ConfirmationProvider>
                 <SessionGate />

@@ -16,6 +16,10 @@
       main {
         display: flex;
       }
+      /* As on a phone, where nothing shrinks unless told to. */
+      svg {
+        flex-shrink: 0;
+      }
       input:focus,
       textarea:focus {
         outline: none;

@@ -26,6 +26,7 @@ export type PhoneState = {
   scheduled: StoredNotification[];
   delivered: StoredNotification[];
   isBright: boolean;
+  isLocating: boolean;
   /** What the app handed to the calendar, the wallet and the share sheet. */
   handOffs: string[];
 };
@@ -45,6 +46,7 @@ const initialState: PhoneState = {
   scheduled: [],
   delivered: [],
   isBright: false,
+  isLocating: false,
   handOffs: [],
 };
 

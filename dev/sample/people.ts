@@ -1,15 +1,20 @@
+import {hash} from 'node:crypto';
 import type {ProfileFields} from '@foyer/contract';
-import {range, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import {sampleEvent} from './event';
 
-const givenNames =
-  'Amina Callum Priya Tomos Ingrid Kwame Lucía Hamish Noor Felix Yuki Oluwaseun Bronagh Mateo Hana Rafael Esme Dmitri Leila Ansel Chiara Jun Freya Tariq Odile Nikhil Saoirse Emeka Marit'.split(
-    ' ',
-  );
-const familyNames =
-  'Ashdown Bellweather Castellano Dunmore Eriksen Fairbairn Gallimore Haddadi Iwasaki Jankowska Kesteven Lindqvist Mbeki-Rowe Nandakumar Okonjo Pemberley Quartey Rasmussen Szabó Trelawney Underhill Varga Whitlock Xiang Yardley Żurawski D’Arcy Ferreira Mistry Novak'.split(
-    ' ',
-  );
+// Alternates between women's and men's names, as the drawn hair styles do.
+const givenNames = splitWords(`
+  Amina Callum Priya Tomos Ingrid Kwame Lucía Hamish Noor Felix Yuki Oluwaseun Bronagh Mateo
+  Hana Rafael Esme Dmitri Leila Ansel Chiara Jun Freya Tariq Odile Nikhil Saoirse Emeka
+  Marit Alasdair Adaeze Benedict Anneke Arjun Beatriz Bartosz Carys Desmond Dilys Ewan
+  Farida Gideon Greta Hugo Imogen Joaquim Keiko Lorcan Mirela Nasser Orla Piers Rosalind
+  Stellan Tamsin Umar Vesna Wilfred Aylin Abel Agnes Aled`);
+const familyNames = splitWords(`
+  Ashdown Bellweather Castellano Dunmore Eriksen Fairbairn Gallimore Haddadi Iwasaki Jankel
+  Kesteven Lindqvist Mbeki-Rowe Nandakumar Okonjo Pemberley Quartey Rasmussen Szabó Trelawney
+  Underhill Varga Whitlock Xiang Yardley Żuraw D’Arcy Ferreira Mistry Novak Abernethy Brightwell
+  Coleridge Delacroix Ellwood Fontaine Greenhalgh`);
 const titles = [
   'Chief Executive',
   'Chief Data Officer',
@@ -63,20 +68,25 @@ export function selectCyclically<Item>(
   return items[index % items.length] as Item;
 }
 
+function splitWords(text: string): string[] {
+  return text.trim().split(/\s+/);
+}
+
 /** Returns the same invented person for the same `index`. */
 export function generatePerson(index: number): SamplePerson {
-  const {interests, industries} = sampleEvent;
-  const interestStep = 1 + (index % 5);
+  const digest = hash('sha256', String(index), 'buffer');
+  const selectItem = <Item>(items: Item[], byteIndex: number): Item =>
+    selectCyclically(items, digest.readUInt16BE(byteIndex));
   return {
-    name: `${selectCyclically(givenNames, index)} ${selectCyclically(familyNames, index * 7 + Math.floor(index / 870))}`,
+    name: `${selectCyclically(givenNames, index)} ${selectCyclically(familyNames, index * 7)}`,
     email: `person${index}@example.com`,
-    title: selectCyclically(titles, index + 1),
-    company: `${selectCyclically(companyStems, index)} ${selectCyclically(companySuffixes, index)}`,
-    industry: selectCyclically(industries, index),
-    bio: selectCyclically(bios, index),
+    title: selectItem(titles, 0),
+    company: `${selectItem(companyStems, 2)} ${selectItem(companySuffixes, 4)}`,
+    industry: selectItem(sampleEvent.industries, 4),
+    bio: selectItem(bios, 6),
     interests: uniq(
-      range(3 + (index % 3)).map(offset =>
-        selectCyclically(interests, index * 5 + offset * interestStep),
+      [8, 10, 12, 14, 16].map(byteIndex =>
+        selectItem(sampleEvent.interests, byteIndex),
       ),
     ),
   };

@@ -78,8 +78,10 @@ export async function seedStageActivity(
     others.slice(0, 118).map(({id}, index) => ({
       pollId: poll.id,
       userId: id,
-      optionId: selectCyclically(poll.options, Math.floor((index % 10) / 4) + 1)
-        .id,
+      optionId: selectCyclically(
+        poll.options,
+        selectCyclically([1, 0, 1, 2, 1, 0, 1], index),
+      ).id,
     })),
   );
   await createPoll(transaction, {

@@ -15,7 +15,7 @@ export const templateModel: LanguageModel = {
       ) ?? 'AI adoption';
     return {
       drafts: [
-        `Hello ${firstName}, ${topic} is high on my list today. How are you approaching it?`,
+        `Hello ${firstName}, we are both interested in ${topic}. How far have you got with it?`,
         `Hi ${firstName}, which session has been most useful for ${recipient.company || 'you'} so far?`,
         `${firstName}, I would like to compare notes. Do you have ten minutes at the next break?`,
       ],

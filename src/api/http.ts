@@ -10,7 +10,8 @@ import {
   type ResponseOf,
   SERVER_TIME_HEADER,
 } from '@foyer/contract';
-import axios, {type AxiosResponse} from 'axios';
+import axios, {type AxiosRequestConfig, type AxiosResponse} from 'axios';
+import {debounce} from 'es-toolkit';
 import type {DeviceClock} from '../context/deviceTypes';
 import {
   type Failure,
@@ -77,23 +78,42 @@ export function createHttp({
     validateStatus: null,
   });
 
+  /** A photo can take longer than the time-out on slow Wi-Fi, so for an upload it restarts with each progress event. */
+  function uploadForm(
+    config: AxiosRequestConfig,
+    form: FormData,
+  ): Promise<AxiosResponse> {
+    const controller = new AbortController();
+    const restartTimeout = debounce(
+      () => controller.abort(),
+      limits.requestTimeoutMs,
+    );
+    restartTimeout();
+    return instance
+      .postForm(String(config.url), form, {
+        headers: config.headers,
+        timeout: 0,
+        signal: controller.signal,
+        onUploadProgress: restartTimeout,
+      })
+      .finally(restartTimeout.cancel);
+  }
+
   return {
     async sendRequest(name, request, {idempotencyKey, form} = {}) {
       const endpoint = endpoints[name];
       const token = getToken();
       const sentAt = clock.getTime();
-      const response = await instance
-        .request({
-          ...buildHttpRequest(endpoint, request),
-          ...(form && {data: form}),
-          headers: {
-            authorization: token && `Bearer ${token}`,
-            [IDEMPOTENCY_HEADER]: idempotencyKey,
-            // On a phone axios would otherwise label the form as URL-encoded.
-            ...(form && {'content-type': 'multipart/form-data'}),
-          },
-        })
-        .catch(() => undefined);
+      const config = {
+        ...buildHttpRequest(endpoint, request),
+        headers: {
+          authorization: token && `Bearer ${token}`,
+          [IDEMPOTENCY_HEADER]: idempotencyKey,
+        },
+      };
+      const response = await (
+        form ? uploadForm(config, form) : instance.request(config)
+      ).catch(() => undefined);
 
       // A response without this header came from a Wi-Fi portal or a proxy.
       const serverTime = Number(response?.headers[SERVER_TIME_HEADER]);

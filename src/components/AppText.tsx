@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Text, type TextProps} from 'react-native';
 import {
   palette,
@@ -35,6 +36,7 @@ export function AppText({
   return (
     <Text
       style={[
+        styles.text,
         typeScale[variant],
         {color: palette[color], textAlign: align},
         style,
@@ -43,3 +45,5 @@ export function AppText({
     />
   );
 }
+
+const styles = StyleSheet.create({text: {maxWidth: '100%'}});

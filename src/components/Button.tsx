@@ -12,7 +12,13 @@ import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
 type Variant =
-  'filled' | 'outlined' | 'quiet' | 'destructive' | 'dashed' | 'text';
+  | 'filled'
+  | 'outlined'
+  | 'quiet'
+  | 'destructive'
+  | 'dashed'
+  | 'text'
+  | 'onDark';
 
 type Props = {
   label: string;
@@ -34,6 +40,7 @@ const labelColors: Record<Variant, ColorName> = {
   destructive: 'inverse',
   dashed: 'brandText',
   text: 'brandText',
+  onDark: 'inverse',
 };
 
 export function Button({
@@ -87,8 +94,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.small,
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.gap,
+    padding: spacing.gap,
     borderRadius: radii.button,
   },
   label: {flexShrink: 1, fontWeight: '600'},
@@ -110,4 +116,5 @@ const styles = StyleSheet.create({
     borderColor: palette.brandIcon,
   },
   text: {paddingHorizontal: spacing.small},
+  onDark: {borderWidth: 1, borderColor: palette.secondary},
 });

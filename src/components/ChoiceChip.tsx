@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {palette, radii, spacing} from '../constants/theme';
 import {AppText} from './AppText';
 import {Column, WrapRow} from './layout';
@@ -11,7 +11,6 @@ type Props = {
   isChecked: boolean;
   isDisabled?: boolean;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function ChoiceChip({
@@ -20,7 +19,6 @@ export function ChoiceChip({
   isChecked,
   isDisabled,
   onPress,
-  style,
 }: Props): ReactElement {
   return (
     <Touchable
@@ -32,7 +30,6 @@ export function ChoiceChip({
         styles.chip,
         isChecked && styles.checked,
         isDisabled && styles.disabled,
-        style,
       ]}>
       <AppText
         variant={isChecked ? 'label' : 'detail'}

@@ -6,13 +6,13 @@ import {
   useContext,
   useState,
 } from 'react';
-import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {palette, radii, spacing} from '../constants/theme';
-import {useDeclareBusy} from '../context/busy';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {ButtonRow, Column} from './layout';
+import {Overlay} from './Overlay';
 
 export type Confirmation = {
   title: string;
@@ -50,7 +50,6 @@ export function ConfirmationProvider({
       new Promise(resolve => setPending({...confirmation, resolve})),
     [],
   );
-  useDeclareBusy(pending !== undefined);
 
   function closeDialog(isConfirmed: boolean): void {
     pending?.resolve(isConfirmed);
@@ -61,9 +60,7 @@ export function ConfirmationProvider({
     <ConfirmationContext value={requestConfirmation}>
       {children}
       {pending && (
-        <Modal
-          transparent
-          statusBarTranslucent
+        <Overlay
           aria-label={pending.title}
           onRequestClose={() => closeDialog(false)}>
           <SafeAreaView style={styles.backdrop}>
@@ -90,7 +87,7 @@ export function ConfirmationProvider({
               </ButtonRow>
             </Column>
           </SafeAreaView>
-        </Modal>
+        </Overlay>
       )}
     </ConfirmationContext>
   );

@@ -1,19 +1,18 @@
 import XIcon from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {palette, spacing} from '../constants/theme';
-import {useDeclareBusy} from '../context/busy';
 import {IconButton} from './IconButton';
 import {MediaImage} from './MediaImage';
+import {Overlay} from './Overlay';
 
 type Props = {mediaKey: string; onClose: () => void};
 
 export function PhotoViewer({mediaKey, onClose}: Props): ReactElement {
   const {top} = useSafeAreaInsets();
-  useDeclareBusy();
   return (
-    <Modal statusBarTranslucent aria-label="Photo" onRequestClose={onClose}>
+    <Overlay aria-label="Photo" onRequestClose={onClose}>
       <View style={styles.viewer}>
         <MediaImage mediaKey={mediaKey} resizeMode="contain" />
         <View style={StyleSheet.absoluteFill}>
@@ -28,7 +27,7 @@ export function PhotoViewer({mediaKey, onClose}: Props): ReactElement {
           />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,14 +1,22 @@
 import XIcon from 'lucide-react-native/icons/x';
-import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {type ReactElement, type ReactNode, useRef} from 'react';
+import {
+  Platform,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout, palette, radii, spacing} from '../constants/theme';
-import {useDeclareBusy} from '../context/busy';
 import {useIsMotionReduced} from '../utils/accessibility';
+import {useIsKeyboardVisible} from '../utils/useIsKeyboardVisible';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Column, Fill, Row} from './layout';
+import {Overlay} from './Overlay';
 
 type Props = {
   title: string;
@@ -31,50 +39,61 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const isMotionReduced = useIsMotionReduced();
-  useDeclareBusy();
-  useEffect(() => sheetRef.current?.show(), []);
+  // The library lifts the sheet by the keyboard's height, which on Android excludes the navigation bar.
+  const paddingBottom =
+    useIsKeyboardVisible() && Platform.OS === 'android' ? insets.bottom : 0;
+
+  function hideSheet(): void {
+    sheetRef.current?.hide();
+  }
 
   return (
-    <ActionSheet
-      ref={sheetRef}
-      animated={!isMotionReduced}
-      safeAreaInsets={insets}
-      drawUnderStatusBar={false}
-      closeOnTouchBackdrop={!hasUnsavedText}
-      closeOnPressBack={!hasUnsavedText}
-      backdropProps={{accessible: false, focusable: false}}
-      containerStyle={styles.sheet}
-      onClose={onClose}>
-      <View
-        style={[
-          styles.frame,
-          {maxHeight: (height - insets.top - insets.bottom) * 0.94},
-        ]}>
-        <Row style={styles.header}>
-          <Fill>
-            <AppText role="heading" variant="subtitle" numberOfLines={2}>
-              {title}
-            </AppText>
-          </Fill>
-          <IconButton
-            icon={XIcon}
-            label="Close"
-            onPress={() => sheetRef.current?.hide()}
-          />
-        </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer ? (
-          <Column gap="small" style={styles.footer}>
-            {footer}
-          </Column>
-        ) : null}
-      </View>
-    </ActionSheet>
+    // The library's own Modal cannot be given an accessible name.
+    <Overlay
+      aria-label={title}
+      onShow={() => sheetRef.current?.show()}
+      onRequestClose={hasUnsavedText ? Keyboard.dismiss : hideSheet}>
+      <ActionSheet
+        ref={sheetRef}
+        isModal={false}
+        animated={!isMotionReduced}
+        safeAreaInsets={insets}
+        drawUnderStatusBar={false}
+        closeOnTouchBackdrop={!hasUnsavedText}
+        closeOnPressBack={false}
+        backdropProps={{accessible: false, focusable: false}}
+        containerStyle={styles.sheet}
+        onClose={onClose}>
+        <View
+          style={[
+            styles.frame,
+            {
+              maxHeight: (height - insets.top - insets.bottom) * 0.94,
+              paddingBottom,
+            },
+          ]}>
+          <Row style={styles.header}>
+            <Fill>
+              <AppText role="heading" variant="subtitle" numberOfLines={2}>
+                {title}
+              </AppText>
+            </Fill>
+            <IconButton icon={XIcon} label="Close" onPress={hideSheet} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? (
+            <Column gap="small" style={styles.footer}>
+              {footer}
+            </Column>
+          ) : null}
+        </View>
+      </ActionSheet>
+    </Overlay>
   );
 }
 

@@ -1,9 +1,10 @@
 import {formatUkClock} from '@foyer/contract';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {ChoiceChip, ChoiceGroup} from './ChoiceChip';
+import {AppText} from './AppText';
+import {ChoiceChip} from './ChoiceChip';
+import {Column, Columns} from './layout';
 
-export type Slot = {startsAt: string; isAvailable: boolean};
+type Slot = {startsAt: string; isAvailable: boolean};
 
 type Props = {
   slots: Slot[];
@@ -11,22 +12,24 @@ type Props = {
   onChange: (startsAt: string) => void;
 };
 
+const LABEL = 'Start time (UK time)';
+
 export function SlotPicker({slots, value, onChange}: Props): ReactElement {
   return (
-    <ChoiceGroup label="Start time (UK time)" role="radiogroup">
-      {slots.map(({startsAt, isAvailable}) => (
-        <ChoiceChip
-          key={startsAt}
-          role="radio"
-          label={formatUkClock(startsAt)}
-          isChecked={startsAt === value}
-          isDisabled={!isAvailable}
-          onPress={() => onChange(startsAt)}
-          style={styles.slot}
-        />
-      ))}
-    </ChoiceGroup>
+    <Column gap="small" role="radiogroup" aria-label={LABEL}>
+      <AppText variant="label">{LABEL}</AppText>
+      <Columns count={4}>
+        {slots.map(({startsAt, isAvailable}) => (
+          <ChoiceChip
+            key={startsAt}
+            role="radio"
+            label={formatUkClock(startsAt)}
+            isChecked={startsAt === value}
+            isDisabled={!isAvailable}
+            onPress={() => onChange(startsAt)}
+          />
+        ))}
+      </Columns>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({slot: {minWidth: '22.5%'}});

@@ -1,11 +1,11 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {Children, type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radii} from '../constants/theme';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {IconWell} from './IconWell';
-import {Row, WrapRow} from './layout';
+import {Columns, Row} from './layout';
 
 type TileProps = {
   icon: LucideIcon;
@@ -20,18 +20,12 @@ const THREE_COLUMN_MIN_WIDTH = 560;
 /** Two columns on a phone, three when wide, and one when large text needs the room. */
 export function TileGroup({children}: {children: ReactNode}): ReactElement {
   const [width, setWidth] = useState(0);
-  const minWidth = width > THREE_COLUMN_MIN_WIDTH ? '30%' : '45%';
   return (
-    <WrapRow
-      gap="gap"
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.group}>
-      {Children.map(
-        children,
-        child =>
-          child && <View style={[styles.cell, {minWidth}]}>{child}</View>,
-      )}
-    </WrapRow>
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <Columns count={width > THREE_COLUMN_MIN_WIDTH ? 3 : 2} gap="gap">
+        {children}
+      </Columns>
+    </View>
   );
 }
 
@@ -54,8 +48,6 @@ export function Tile({
 }
 
 const styles = StyleSheet.create({
-  group: {alignItems: 'stretch'},
-  cell: {flexGrow: 1, maxWidth: '100%'},
   tile: {flexGrow: 1, borderRadius: radii.button},
   header: {justifyContent: 'space-between'},
 });

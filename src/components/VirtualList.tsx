@@ -4,7 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type {ReactElement, ReactNode, Ref} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {layout, spacing} from '../constants/theme';
 import {Column} from './layout';
 import {type RefreshHandler, useRefreshControl} from './useRefreshControl';
@@ -54,6 +54,7 @@ export function VirtualList<Item>({
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         refreshControl={refreshControl}
         tabIndex={0}
         {...listProps}

@@ -41,16 +41,15 @@ export function HeaderBar({
           />
         )}
       </View>
-      <Fill>
-        <AppText
-          role="heading"
-          variant="subtitle"
-          align="center"
-          numberOfLines={2}>
-          {title}
-        </AppText>
-      </Fill>
-      <View style={styles.side}>{actions}</View>
+      <AppText
+        role="heading"
+        variant="subtitle"
+        align="center"
+        numberOfLines={2}
+        style={styles.title}>
+        {title}
+      </AppText>
+      <View style={actions ? styles.side : styles.spacer}>{actions}</View>
     </Row>
   );
 }
@@ -72,4 +71,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   side: {minWidth: layout.minTouchSize},
+  title: {flexGrow: 1, flexShrink: 1},
+  // Centres the title, and gives way first when the title needs the room.
+  spacer: {width: layout.minTouchSize, flexShrink: 1e6},
 });

@@ -1,8 +1,15 @@
+import {range} from 'es-toolkit';
 import {Children, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {spacing} from '../constants/theme';
 
 type Props = ViewProps & {gap?: keyof typeof spacing};
+
+type ColumnsProps = {
+  count: number;
+  gap?: keyof typeof spacing;
+  children: ReactNode;
+};
 
 export function Column({
   gap = 'gap',
@@ -32,21 +39,38 @@ export function Fill({style, ...viewProps}: ViewProps): ReactElement {
   return <View style={[styles.fill, style]} {...viewProps} />;
 }
 
-/** Shares one line between buttons, and stacks them when large text needs more room. */
-export function ButtonRow({children}: {children: ReactNode}): ReactElement {
+/** Equal columns. A child that large text makes wider than its column moves to the next line. */
+export function Columns({
+  count,
+  gap = 'small',
+  children,
+}: ColumnsProps): ReactElement {
+  const padding = spacing[gap] / 2;
+  // Just under an exact share, so that rounding cannot wrap the last column.
+  const minWidth = `${99.9 / count}%` as const;
+  const cells = Children.toArray(children).filter(Boolean);
+  const spacerCount = (count - (cells.length % count)) % count;
   return (
-    <WrapRow>
-      {Children.map(
-        children,
-        child => child && <View style={styles.buttonCell}>{child}</View>,
-      )}
-    </WrapRow>
+    <View style={[styles.columns, {margin: -padding}]}>
+      {Children.map(cells, cell => (
+        <View style={[styles.cell, {minWidth, padding}]}>{cell}</View>
+      ))}
+      {count > 2 &&
+        range(spacerCount).map(index => (
+          <View key={index} style={[styles.cell, {minWidth}]} />
+        ))}
+    </View>
   );
+}
+
+export function ButtonRow({children}: {children: ReactNode}): ReactElement {
+  return <Columns count={2}>{children}</Columns>;
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   wrap: {flexWrap: 'wrap'},
   fill: {flex: 1},
-  buttonCell: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
+  columns: {flexDirection: 'row', flexWrap: 'wrap'},
+  cell: {flexGrow: 1, maxWidth: '100%'},
 });

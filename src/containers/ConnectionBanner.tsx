@@ -22,7 +22,7 @@ export function ConnectionBanner(): ReactElement | null {
     return null;
   }
 
-  const offlineText = `You are offline. ${queuedCount > 0 ? `${formatCount(queuedCount, 'item')} will send when you reconnect.` : 'Showing saved information.'}`;
+  const offlineText = `You are offline. ${queuedCount > 0 ? `${formatCount(queuedCount, 'item')} waiting to send.` : 'Showing saved details.'}`;
   const Icon = isOffline ? WifiOffIcon : CircleAlertIcon;
   const content = (
     <Row style={styles.banner}>

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@foyer/contract';
 import {
   formatUkClock,
   limits,
@@ -14,6 +15,7 @@ import {
   useListBusySlotsQuery,
   useRequestMeetingMutation,
 } from '../api/meetings';
+import {AppText} from '../components/AppText';
 import {Button} from '../components/Button';
 import {ChoiceChip, ChoiceGroup} from '../components/ChoiceChip';
 import {EmptyState} from '../components/EmptyState';
@@ -64,6 +66,7 @@ export function MeetingRequestSheet({
       reminderLeads?.has(session.id) &&
       overlapsSlot(session, startsAt),
   );
+  const currentHour = now - (now % HOUR_MS);
   const failure = error ?? busySlots.error;
 
   async function sendRequest(slotTime: string): Promise<void> {
@@ -83,6 +86,9 @@ export function MeetingRequestSheet({
   const footer = startsAt && (
     <>
       <FieldError message={failure && toFailure(failure).message} />
+      <AppText variant="detail" align="center" numberOfLines={1}>
+        {place.trim() || 'Scroll down to add a meeting point'}
+      </AppText>
       <Button
         label={
           isAvailable
@@ -103,7 +109,13 @@ export function MeetingRequestSheet({
       onClose={onClose}>
       {startsAt ? (
         <>
-          <SlotPicker slots={slots} value={startsAt} onChange={setChosenTime} />
+          <SlotPicker
+            slots={slots.filter(
+              slot => Date.parse(slot.startsAt) >= currentHour,
+            )}
+            value={startsAt}
+            onChange={setChosenTime}
+          />
           {remindedSession && (
             <Notice
               text={`This overlaps “${remindedSession.title}”, which you set a reminder for.`}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import TicketIcon from 'lucide-react-native/icons/ticket';
 import type {ReactElement} from 'react';
 import {IconButton} from '../components/IconButton';
 
@@ -7,7 +7,7 @@ export function TicketButton(): ReactElement {
   const navigation = useNavigation();
   return (
     <IconButton
-      icon={QrCodeIcon}
+      icon={TicketIcon}
       label="My ticket"
       variant="outlined"
       onPress={() => navigation.navigate('Ticket')}

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useIsForeground} from '../utils/useIsForeground';
+import {useIsForeground} from '../utils/appState';
 import type {PermissionName, PermissionStatus} from './deviceTypes';
 import {useServices} from './services';
 

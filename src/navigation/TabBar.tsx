@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   selectedIcon: {backgroundColor: palette.peachChip},
-  badge: {position: 'absolute', top: -4, left: 30},
+  badge: {position: 'absolute', top: -4, left: 34},
 });

@@ -7,7 +7,7 @@ import {useServices} from '../context/services';
 import {setCanNotify} from '../store/deviceSlice';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import type {AppThunk} from '../store/rootReducer';
-import {useIsForeground} from '../utils/useIsForeground';
+import {useIsForeground} from '../utils/appState';
 import {planNotifications, reconcileNotifications} from './notificationPlan';
 import {useReminderLeads} from './reminderLeads';
 

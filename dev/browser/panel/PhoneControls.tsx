@@ -14,8 +14,10 @@ export function PhoneControls({
   phone,
   venue: {latitude, longitude},
 }: Props): ReactElement {
-  const [{network, permissions, delivered, handOffs, isBright}, setState] =
-    useState(phone.getState());
+  const [
+    {network, permissions, delivered, handOffs, isBright, isLocating},
+    setState,
+  ] = useState(phone.getState());
   useEffect(
     () => phone.subscribeToState(() => setState(phone.getState())),
     [phone],
@@ -61,6 +63,8 @@ export function PhoneControls({
           ))}
         </select>
         <button
+          disabled={!isLocating}
+          title="Available while arrival detection is watching the location"
           onClick={() =>
             phone.sendSignal('position', {
               latitude,

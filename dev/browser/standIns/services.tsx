@@ -56,7 +56,14 @@ export function createBrowserServices(phone: SimulatedPhone): Services {
     photoPicker: browserPhotoPicker,
     imageLoader: browserImageLoader,
     location: {
-      watchPosition: listener => phone.subscribeToSignal('position', listener),
+      watchPosition(listener) {
+        const unsubscribe = phone.subscribeToSignal('position', listener);
+        phone.updateState({isLocating: true});
+        return () => {
+          unsubscribe();
+          phone.updateState({isLocating: false});
+        };
+      },
     },
     calendar: {
       async addEntry({title, startsAt, endsAt, location}) {

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {noop} from 'es-toolkit';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import FlashlightIcon from 'lucide-react-native/icons/flashlight';
@@ -37,11 +38,12 @@ export function Scanner({
   const {BarcodeCamera} = useServices();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const {verdict, isChecking, handleRead, clearVerdict} = useScanLatch(onScan);
+  const isFocused = useIsFocused();
   useDeclareBusy();
 
   return (
     <SafeAreaView style={styles.scanner}>
-      <StatusBar barStyle="light-content" />
+      {isFocused && <StatusBar barStyle="light-content" />}
       <Row style={styles.header}>
         <IconButton
           icon={ChevronLeftIcon}
@@ -68,11 +70,13 @@ export function Scanner({
       </Row>
       <Fill>
         <CameraGate>
-          <BarcodeCamera
-            isTorchOn={isTorchOn}
-            onRead={isPaused ? noop : handleRead}
-            style={StyleSheet.absoluteFill}
-          />
+          {isFocused && (
+            <BarcodeCamera
+              isTorchOn={isTorchOn}
+              onRead={isPaused ? noop : handleRead}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
           <View aria-hidden style={styles.frame}>
             <Svg width="80%" height="80%" viewBox="0 0 100 100">
               <Path

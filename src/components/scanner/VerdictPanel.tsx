@@ -51,7 +51,9 @@ export function VerdictPanel({
           {detail}
         </AppText>
       ) : null}
-      {action && <Button label={action.label} onPress={takeAction} />}
+      {action && (
+        <Button variant="onDark" label={action.label} onPress={takeAction} />
+      )}
     </Column>
   );
 }

@@ -24,7 +24,7 @@ type ScanLatch = {
 // Time to read a verdict before a different code can replace it.
 const PAUSE_MS = 1200;
 
-// The camera repeats a code every two seconds. It counts again once it has been out of view for longer.
+// The camera repeats a code while it is in view. It counts again after this long out of view.
 const REPEAT_TIMEOUT_MS = 3500;
 
 const VERDICT_DISPLAY_MS = 8000;

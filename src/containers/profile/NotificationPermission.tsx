@@ -8,7 +8,7 @@ import {Notice} from '../../components/Notice';
 import {useServices} from '../../context/services';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {requestNotificationPermission} from '../../sync/useNotificationSync';
-import {useIsForeground} from '../../utils/useIsForeground';
+import {useIsForeground} from '../../utils/appState';
 import {useSettingsGuidance} from '../deviceActions';
 
 /** Returns a function that asks for notification permission, and explains a refusal. */

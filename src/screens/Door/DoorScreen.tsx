@@ -104,14 +104,13 @@ function DoorScanner({lane}: {lane: DoorLane}): ReactElement {
         onClose={navigation.goBack}>
         <ButtonRow>
           <Button
-            variant="quiet"
             icon={SearchIcon}
             label="Find by name"
             onPress={() => setOpenSheet('search')}
           />
           {conflicts.length > 0 && (
             <Button
-              variant="quiet"
+              variant="onDark"
               icon={TriangleAlertIcon}
               label={formatCount(conflicts.length, 'conflict')}
               onPress={() => setOpenSheet('conflicts')}

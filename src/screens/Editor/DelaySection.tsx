@@ -31,7 +31,7 @@ type SheetProps = {
   onClose: () => void;
 };
 
-const DELAY_CHOICES_MINUTES = [5, 10, 15, 20, 30, 45, 60];
+const DELAY_CHOICES_MINUTES = [5, 10, 15, 20, 30, 45];
 
 export function DelaySection({
   stage,

@@ -5,7 +5,7 @@ import {
   parseUkTime,
 } from '@foyer/contract';
 import {useNavigation} from '@react-navigation/native';
-import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import TicketIcon from 'lucide-react-native/icons/ticket';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -45,7 +45,7 @@ export function CountdownHero({event, now}: Props): ReactElement {
         {formatUkDay(opensAt)}, {event.opensAt} UK time
       </AppText>
       <Button
-        icon={QrCodeIcon}
+        icon={TicketIcon}
         label="Show my ticket"
         onPress={() => navigation.navigate('Ticket')}
       />

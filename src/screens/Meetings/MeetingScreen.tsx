@@ -98,7 +98,9 @@ function MeetingDetail({meeting}: {meeting: MeetingView}): ReactElement {
           title={`${formatUkSlot(meeting.startsAt)} UK time`}
           detail={formatUkDay(meeting.startsAt)}
         />
-        <DetailRow icon={MapPinIcon} title={meeting.place} />
+        {meeting.place !== '' && (
+          <DetailRow icon={MapPinIcon} title={meeting.place} />
+        )}
         {note !== null && (
           <DetailRow icon={NotebookPenIcon} title="Note" detail={note} />
         )}

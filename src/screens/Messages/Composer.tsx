@@ -115,7 +115,7 @@ export function Composer({recipientId, onSend}: Props): ReactElement {
       <View style={styles.bar}>
         <TextInput
           aria-label="Message"
-          placeholder="Write a message"
+          placeholder="Message"
           placeholderTextColor={palette.secondary}
           multiline
           maxLength={limits.messageLength}

@@ -1,7 +1,7 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import {type ReactElement, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {isRefusal} from '../../api/failure';
 import {EmptyState} from '../../components/EmptyState';
 import {Fill} from '../../components/layout';
@@ -54,6 +54,7 @@ export function Thread({userId, name}: Props): ReactElement {
           onStartReached={loadOlder}
           onStartReachedThreshold={1}
           keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={styles.messages}
           tabIndex={0}
         />

@@ -10,7 +10,7 @@ import {
 import type {QueryState} from '../../containers/QueryView';
 import {useAppSelector, useOutboxItems} from '../../store/hooks';
 import type {OutboxItem} from '../../store/outboxSlice';
-import {useIsForeground} from '../../utils/useIsForeground';
+import {useIsForeground} from '../../utils/appState';
 
 export type ThreadEntry = Message | OutboxItem<'sendMessage'>;
 

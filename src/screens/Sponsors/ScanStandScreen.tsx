@@ -42,7 +42,7 @@ export function ScanStandScreen(): ReactElement {
         onScan={handleScan}
         onClose={navigation.goBack}>
         <Button
-          variant="quiet"
+          variant="onDark"
           icon={KeyboardIcon}
           label="Type the code"
           onPress={() => setIsTyping(true)}

@@ -20,15 +20,16 @@ import {QueryView} from '../../containers/QueryView';
 import {StackScreen} from '../../containers/StackScreen';
 import {useServices} from '../../context/services';
 import {useRefresh} from '../../store/hooks';
-import {useIsForeground} from '../../utils/useIsForeground';
+import {useAppState} from '../../utils/appState';
 import {WalletButton} from './WalletButton';
 
 function useFullBrightness(): void {
   const {brightness} = useServices();
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  // iOS ignores a brightness change once the app is in the background, so it is restored on becoming inactive.
+  const isActive = useAppState() === 'active';
   useEffect(() => {
-    if (!isFocused || !isForeground) {
+    if (!isFocused || !isActive) {
       return undefined;
     }
     // The code is still scannable if the brightness cannot be changed.
@@ -36,7 +37,7 @@ function useFullBrightness(): void {
     return () => {
       brightness.restoreBrightness().catch(noop);
     };
-  }, [brightness, isFocused, isForeground]);
+  }, [brightness, isFocused, isActive]);
 }
 
 export function TicketScreen(): ReactElement {
