@@ -11,6 +11,11 @@ export default defineConfig({
   reporter: 'dot',
   projects: [
     {name: 'server', testDir: 'test/server'},
-    {name: 'browser', testDir: 'test/acceptance'},
+    {name: 'browser setup', testMatch: 'test/support/browser.setup.ts'},
+    {
+      name: 'browser',
+      testDir: 'test/acceptance',
+      dependencies: ['browser setup'],
+    },
   ],
 });

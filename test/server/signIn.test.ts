@@ -9,7 +9,7 @@ const email = 'ada@example.com';
 
 async function requestCode(server, address = email) {
   await server.anonymous.call('requestCode', {email: address});
-  return (await server.listMails(address)).at(-1).text.match(/\d{6}/)[0];
+  return server.readSignInCode(address);
 }
 
 function verifyCode(server, code, address = email) {

@@ -93,8 +93,15 @@ export async function startTestServer(
       .toEqual([]);
   }
 
+  /** Waits for queued mail, then lists what `email` has received. */
+  async function listMails(email) {
+    await waitForJobs();
+    return mailer.mails.filter(mail => !email || mail.to === email);
+  }
+
   return {
     url,
+    listMails,
     databaseUrl,
     context,
     database,
@@ -144,10 +151,7 @@ export async function startTestServer(
       );
     },
 
-    /** Waits for queued mail, then lists what `email` has received. */
-    async listMails(email) {
-      await waitForJobs();
-      return mailer.mails.filter(mail => !email || mail.to === email);
-    },
+    readSignInCode: async email =>
+      (await listMails(email)).at(-1).text.match(/\d{6}/)[0],
   };
 }
