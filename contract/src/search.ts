@@ -12,15 +12,6 @@ export function splitSearchTerms(query: string): string[] {
   return normaliseSearchText(query).split(/\s+/).filter(Boolean);
 }
 
-export function filterByQuery<Item>(
-  items: Item[],
-  query: string,
-  getFields: (item: Item) => string[],
-): Item[] {
-  const terms = splitSearchTerms(query);
-  return items.filter(item =>
-    terms.every(term =>
-      normaliseSearchText(getFields(item).join(' ')).includes(term),
-    ),
-  );
+export function containsTerms(searchText: string, terms: string[]): boolean {
+  return terms.every(term => searchText.includes(term));
 }

@@ -4,6 +4,7 @@ import {ensureUser} from '../../server/src/areas/account/users';
 import {getEvent} from '../../server/src/areas/agenda/event';
 import {issueToken} from '../../server/src/areas/auth/tokens';
 import type {Database} from '../../server/src/platform/database';
+import type {PanelState, SampleCode} from '../panelTypes';
 import type {AdjustableClock} from './adjustableClock';
 import type {MemoryMailer} from './memoryMailer';
 

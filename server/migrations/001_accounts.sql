@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 -- Outlives a deleted account, so that signing up again yields the same id.
 -- Rows that must survive deletion reference identities; the rest reference users.
 CREATE TABLE identities (
@@ -52,16 +50,12 @@ CREATE TABLE users (
   is_onboarded boolean NOT NULL DEFAULT false,
   -- True while the address has no live ticket.
   is_revoked boolean NOT NULL DEFAULT false,
-  -- Normalised by the server, so results do not depend on the database's locale.
-  sort_name text COLLATE "C" NOT NULL DEFAULT '',
-  search_text text NOT NULL DEFAULT '',
+  -- Lower-cased by the server, so results do not depend on the database's locale.
   interest_keys text[] NOT NULL DEFAULT '{}',
   industry_key text,
   created_at timestamptz NOT NULL,
   CHECK ((role = 'sponsor') = (sponsor_id IS NOT NULL))
 );
-CREATE INDEX ON users (sort_name, id) WHERE in_directory;
-CREATE INDEX ON users USING gin (search_text gin_trgm_ops) WITH (fastupdate = off) WHERE in_directory;
 CREATE INDEX ON users (photo_key);
 
 ALTER TABLE media ADD FOREIGN KEY (owner_id) REFERENCES users ON DELETE CASCADE;

@@ -38,23 +38,6 @@ export interface NetworkMonitor {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
-export type SocketListeners = {
-  onMessage: (data: string) => void;
-  /** Also called, with code 1006, when the connection fails to open. */
-  onClose: (code: number) => void;
-};
-
-export interface Socket {
-  send(data: string): void;
-  close(): void;
-}
-
-export type SocketOpener = (
-  url: string,
-  token: string,
-  listeners: SocketListeners,
-) => Socket;
-
 /** A JPEG within the photo limits, without metadata. `uri` survives an app restart. */
 export type LocalPhoto = {uri: string; width: number; height: number};
 

@@ -11,12 +11,12 @@ import type {
   Permissions,
   PhotoPicker,
   Sharing,
-  SocketOpener,
   TimeWheelProps,
   TokenStore,
   Wallet,
 } from './deviceTypes';
 import type {Notifier} from './notifier';
+import type {SocketOpener} from './socket';
 
 /** Everything the app needs from its host. An entry point builds it and passes it to `App`. */
 export type Services = {

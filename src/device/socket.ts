@@ -1,4 +1,4 @@
-import type {Socket, SocketListeners} from '../context/deviceTypes';
+import type {Socket, SocketListeners} from '../context/socket';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 

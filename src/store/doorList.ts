@@ -1,3 +1,4 @@
+import {containsTerms} from '@foyer/contract';
 import {
   type DoorEntry,
   hashDoorCode,
@@ -67,7 +68,7 @@ export class DoorList {
   searchEntries(query: string): DoorEntry[] {
     const terms = splitSearchTerms(query);
     return [...this.records.values()]
-      .filter(({searchText}) => terms.every(term => searchText.includes(term)))
+      .filter(({searchText}) => containsTerms(searchText, terms))
       .map(record => record.entry);
   }
 

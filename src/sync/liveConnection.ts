@@ -6,7 +6,7 @@ import {
   UNAUTHORISED_CLOSE_CODE,
 } from '@foyer/contract';
 import {noop} from 'es-toolkit';
-import type {Socket, SocketListeners} from '../context/deviceTypes';
+import type {Socket, SocketListeners} from '../context/socket';
 import {getBackoffMs} from './backoff';
 
 const FIRST_RECONNECT_DELAY_MS = 4000;

@@ -1,3 +1,4 @@
+import {hashDoorCode} from '@foyer/contract';
 import {range} from 'es-toolkit';
 import {expect, test} from '../support/serverTest';
 import {TestClient} from '../support/testClient';
@@ -130,4 +131,22 @@ test.describe('with no feed secret', () => {
   test('the feed is off', async ({server}) => {
     await expect(feedTickets(server, webTicket)).rejects.toThrow('401');
   });
+});
+
+test('after a transfer at the desk, the previous holder’s barcode no longer admits', async ({
+  server,
+}) => {
+  const editor = await server.createEditor();
+  await feedTickets(server, {...webTicket, barcode: 'OLD'});
+  await editor.call('transferTicket', {
+    ...newHolder,
+    id: (await server.signIn(webTicket.email)).ticket.id,
+  });
+
+  await feedTickets(server, {...webTicket, barcode: 'OLD'});
+
+  const entries = await editor.listItems('listDoorEntries', {});
+  expect(entries.flatMap(entry => entry.codeHashes)).not.toContain(
+    hashDoorCode('OLD'),
+  );
 });

@@ -1,8 +1,6 @@
 import {noop} from 'es-toolkit';
-import type {
-  NetworkMonitor,
-  SocketOpener,
-} from '../../../src/context/deviceTypes';
+import type {NetworkMonitor} from '../../../src/context/deviceTypes';
+import type {SocketOpener} from '../../../src/context/socket';
 import type {SimulatedPhone} from '../simulatedPhone';
 
 const ABNORMAL_CLOSURE = 1006;

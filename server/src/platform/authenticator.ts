@@ -54,15 +54,7 @@ export function createAuthenticator(database: Database): Authenticator {
     },
   });
 
-  database.bus.on('event', (event, audience) => {
-    if (
-      event.type === 'access.changed' &&
-      typeof audience === 'object' &&
-      'userIds' in audience
-    ) {
-      audience.userIds.forEach(accounts.delete);
-    }
-  });
+  database.bus.onAccessChange(accounts.delete);
 
   return async authorization => {
     const tokenHash = hashBearerToken(authorization);

@@ -8,7 +8,7 @@ export type Audience =
   'everyone' | 'editors' | {sponsorId: string} | {userIds: string[]};
 
 /** Server-only notifications. Each carries the id of what changed. */
-export type Signal = 'votes.changed' | 'upvotes.changed';
+export type Signal = 'votes.changed' | 'upvotes.changed' | 'listing.changed';
 
 export type BusMessage =
   {audience: Audience; event: LiveEvent} | {signal: Signal; id: string};
@@ -34,6 +34,18 @@ export class Bus extends EventEmitter<BusEvents> {
   setConnected(isConnected: boolean): void {
     this.isConnected = isConnected;
     this.emit('reset');
+  }
+
+  onAccessChange(listener: (userId: string) => void): void {
+    this.on('event', (event, audience) => {
+      if (
+        event.type === 'access.changed' &&
+        typeof audience === 'object' &&
+        'userIds' in audience
+      ) {
+        audience.userIds.forEach(userId => listener(userId));
+      }
+    });
   }
 
   deliverMessage(message: BusMessage): void {

@@ -129,8 +129,7 @@ export class Database extends Queryable {
     try {
       await client.query('BEGIN');
       result = await work(transaction);
-      await this.notifyOtherProcesses(transaction);
-      await client.query('COMMIT');
+      await client.query(this.buildCommitStatement(transaction));
       client.release();
     } catch (error) {
       // Releasing with an error destroys the connection.
@@ -150,15 +149,13 @@ export class Database extends Queryable {
     return this.pool.end();
   }
 
-  private async notifyOtherProcesses(transaction: Transaction): Promise<void> {
-    const payloads = transaction.busMessages.map(message =>
-      this.bus.encodePayload(message),
+  /** Notifies other processes and commits, in one round trip. */
+  private buildCommitStatement({busMessages}: Transaction): string {
+    const notifications = busMessages.map(
+      message =>
+        `NOTIFY ${BUS_CHANNEL}, ${pg.escapeLiteral(this.bus.encodePayload(message))}`,
     );
-    if (payloads.length > 0) {
-      await transaction.execute(
-        sql`SELECT pg_notify(${BUS_CHANNEL}, payload) FROM unnest(${payloads}::text[]) payload`,
-      );
-    }
+    return [...notifications, 'COMMIT'].join(';');
   }
 }
 

@@ -1,6 +1,10 @@
 import {
+  containsTerms,
+  normaliseSearchText,
+  splitSearchTerms,
+} from '@foyer/contract';
+import {
   type Agenda,
-  filterByQuery,
   formatCount,
   getEventPhase,
   type Session,
@@ -57,10 +61,12 @@ export function SessionList({
       ? reminderLeads?.has(session.id)
       : tab === ALL_TAB || session.stageId === tab,
   );
-  const visibleSessions = filterByQuery(tabSessions, query, session => [
-    session.title,
-    ...session.speakers,
-  ]);
+  const visibleSessions = tabSessions.filter(({title, speakers}) =>
+    containsTerms(
+      normaliseSearchText([title, ...speakers].join(' ')),
+      splitSearchTerms(query),
+    ),
+  );
   const currentIndex = visibleSessions.findIndex(
     session => Date.parse(session.endsAt) > now,
   );

@@ -1,8 +1,4 @@
-import {
-  normaliseSearchText,
-  type User,
-  type UserChanges,
-} from '@foyer/contract';
+import type {User, UserChanges} from '@foyer/contract';
 import {uniqBy} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database';
@@ -14,10 +10,6 @@ import {TICKETS_LOCK} from '../tickets/lock';
 export const ownTicketIdSql = sql`(
   SELECT id FROM tickets WHERE tickets.email = users.email
   ORDER BY revoked_at IS NULL DESC, tickets.name = users.name DESC, id LIMIT 1)`;
-
-export function buildSearchText(...parts: string[]): string {
-  return normaliseSearchText(parts.join(' '));
-}
 
 export async function getUser(
   database: Queryable,
@@ -69,7 +61,7 @@ export async function ensureUser(
   return id;
 }
 
-/** Writes every editable field, and the search and match columns derived from them. */
+/** Writes every editable field, and the match columns derived from them. */
 export async function saveUser(
   transaction: Transaction,
   userId: string,
@@ -88,9 +80,8 @@ export async function saveUser(
       in_directory = ${fields.inDirectory}, accepts_meetings = ${fields.acceptsMeetings},
       arrival_detection = ${fields.arrivalDetection}, receives_mail = ${fields.receivesMail},
       is_onboarded = ${fields.isOnboarded},
-      sort_name = ${buildSearchText(fields.name)},
-      search_text = ${buildSearchText(fields.name, fields.company, ...interests)},
       interest_keys = ${interests.map(interest => interest.toLowerCase())},
       industry_key = ${industry?.toLowerCase()}
     WHERE id = ${userId}`);
+  transaction.publishSignal('listing.changed', userId);
 }

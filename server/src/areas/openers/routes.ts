@@ -3,7 +3,7 @@ import type {ServerContext} from '../../platform/context';
 import {ApiError} from '../../platform/errors';
 import {defineRoute, type Area} from '../../platform/http/route';
 import {createRateLimit} from '../../platform/rateLimit';
-import {getProfile} from '../people/directory';
+import {getProfile} from '../people/profiles';
 import {generateOpeners} from './generation';
 
 export function createOpenerArea({openers, logger}: ServerContext): Area {

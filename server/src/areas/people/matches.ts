@@ -3,7 +3,7 @@ import {chunk} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type {Database, Transaction} from '../../platform/database';
 import {enqueueJob, type Job} from '../../platform/jobs';
-import {sharedInterestsSql} from './directory';
+import {sharedInterestsSql} from './profiles';
 import {buildListedSql, personJsonSql} from './visibility';
 
 const SAME_INDUSTRY_BONUS = 0.2;

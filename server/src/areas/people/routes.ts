@@ -1,3 +1,4 @@
+import type {ServerContext} from '../../platform/context';
 import {toList} from '../../platform/http/lists';
 import {
   defineRoute,
@@ -10,20 +11,23 @@ import {
   removeConnection,
   setConnectionNote,
 } from './connections';
-import {getProfile, searchDirectory} from './directory';
+import {createDirectorySearch} from './directory';
 import {
   listMatches,
   recomputeAllMatchesJob,
   recomputeMatchesJob,
 } from './matches';
+import {getProfile} from './profiles';
 import {exportVcards} from './vcards';
 
-export function createPeopleArea(): Area {
+export function createPeopleArea(context: ServerContext): Area {
+  const searchDirectory = createDirectorySearch(context.database);
+
   return {
     jobs: [recomputeMatchesJob, recomputeAllMatchesJob],
     routes: [
-      defineRoute('searchPeople', ({database, caller, input}) =>
-        searchDirectory(database, caller.userId, input),
+      defineRoute('searchPeople', ({caller, input}) =>
+        searchDirectory(caller.userId, input),
       ),
 
       defineRoute('getProfile', ({database, caller, input, now}) =>

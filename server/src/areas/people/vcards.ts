@@ -5,7 +5,7 @@ import type {Queryable} from '../../platform/database';
 import {ApiError} from '../../platform/errors';
 import {encodeFile} from '../../platform/files';
 import {listConnections} from './connections';
-import {queryProfiles} from './directory';
+import {queryProfiles} from './profiles';
 
 // The library does not escape a lone carriage return, which some parsers read as a line break.
 function toSingleLine(text: string): string {

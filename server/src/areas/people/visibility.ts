@@ -14,13 +14,22 @@ export const personColumnsSql = sql`
 
 export const personJsonSql = sql`(SELECT to_json(summary) FROM (SELECT ${personColumnsSql}) summary)`;
 
-/** `person` has a live ticket, is not suspended, and has no block with `viewer` in either direction. */
+const isActiveSql = sql`(
+  NOT person.is_revoked AND NOT EXISTS (SELECT FROM suspensions WHERE suspensions.user_id = person.id))`;
+
+/** `person` is listed for everyone who has no block with them. */
+export const isInDirectorySql = sql`(person.in_directory AND ${isActiveSql})`;
+
+/** Selects the id of everyone who has blocked `user` or whom `user` has blocked. */
+export function buildBlockedIdsSql(user: Viewer): Sql {
+  return sql`
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${user}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${user}`;
+}
+
+/** `person` has a live ticket, is not suspended, and has no block with `viewer`. */
 export function buildReachableSql(viewer: Viewer): Sql {
-  return sql`(
-    NOT person.is_revoked
-    AND NOT EXISTS (SELECT FROM suspensions WHERE suspensions.user_id = person.id)
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewer} AND blocked_id = person.id)
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = person.id AND blocked_id = ${viewer}))`;
+  return sql`(${isActiveSql} AND person.id NOT IN (${buildBlockedIdsSql(viewer)}))`;
 }
 
 /** `person` appears in the directory and the matches of `viewer`. */

@@ -8,6 +8,17 @@ import {publishVisibilityChange} from '../people/withdrawal';
 
 const blockColumnsSql = sql`blocked_id AS "userId", blocked_name AS name, created_at AS "createdAt"`;
 
+function publishBlockChange(
+  transaction: Transaction,
+  blockerId: string,
+  blockedId: string,
+): void {
+  transaction.publishSignal('listing.changed', blockerId);
+  transaction.publishSignal('listing.changed', blockedId);
+  // The blocked person gets no event, whose timing would reveal the block.
+  publishVisibilityChange(transaction, [blockerId]);
+}
+
 export function listBlocks(
   database: Queryable,
   blockerId: string,
@@ -37,8 +48,8 @@ export async function blockUser(
     sql`requester_id = ANY(${userIds}) AND invitee_id = ANY(${userIds})`,
     now,
   );
-  // The blocked person gets no event, whose timing would reveal the block.
-  publishVisibilityChange(transaction, [blockerId]);
+
+  publishBlockChange(transaction, blockerId, blockedId);
   return transaction.queryOne(sql`
     INSERT INTO blocks (blocker_id, blocked_id, blocked_name, created_at)
     VALUES (${blockerId}, ${blockedId}, ${name}, ${now}) RETURNING ${blockColumnsSql}`);
@@ -52,5 +63,5 @@ export async function unblockUser(
   await transaction.execute(
     sql`DELETE FROM blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${blockedId}`,
   );
-  publishVisibilityChange(transaction, [blockerId]);
+  publishBlockChange(transaction, blockerId, blockedId);
 }

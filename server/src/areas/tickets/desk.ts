@@ -1,8 +1,9 @@
+import {splitSearchTerms} from '@foyer/contract';
 import {limits, type DeskTicket, type HolderFields} from '@foyer/contract';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database';
 import {requireFound} from '../../platform/errors';
-import {buildSearchSql} from '../../platform/search';
+
 import {
   assignHolder,
   buildTicket,
@@ -24,7 +25,12 @@ export function searchTickets(
   database: Queryable,
   query: string,
 ): Promise<DeskTicket[]> {
-  return database.queryRows(buildDeskQuery(buildSearchSql(query)));
+  const patterns = splitSearchTerms(query).map(
+    term => `%${term.replace(/[\\%_]/g, '\\$&')}%`,
+  );
+  return database.queryRows(
+    buildDeskQuery(sql`search_text LIKE ALL(${patterns})`),
+  );
 }
 
 async function loadTicketForUpdate(

@@ -83,7 +83,8 @@ function mergeHolder(ticket: TicketRecord, incoming: SourceTicket): Merge {
       ],
     };
   }
-  return {ticket: assignHolder(ticket, incoming), conflicts: []};
+  const barcode = incoming.barcode ?? ticket.barcode;
+  return {ticket: {...assignHolder(ticket, incoming), barcode}, conflicts: []};
 }
 
 /** Applies `incoming` except where staff changed the ticket. */
@@ -96,7 +97,6 @@ function mergeTicket(
     {
       ...stored,
       type: incoming.type,
-      barcode: incoming.barcode ?? stored.barcode,
     },
     incoming,
   );

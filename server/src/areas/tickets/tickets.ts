@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import {normaliseSearchText} from '@foyer/contract';
 import {QR_PAYLOAD_PREFIX, type Ticket} from '@foyer/contract';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database';
 import {ApiError, requireFound} from '../../platform/errors';
 import {generateSecret} from '../../platform/secrets';
-import {buildSearchText, ownTicketIdSql} from '../account/users';
+import {ownTicketIdSql} from '../account/users';
 import {withdrawFromNetworking} from '../people/withdrawal';
 import {TICKETS_LOCK} from './lock';
 
@@ -57,14 +58,15 @@ export function buildTicket(
   };
 }
 
-/** A change of address is a transfer, which replaces the QR code. */
+/** A change of address is a transfer, after which the previous holder's codes no longer admit. */
 export function assignHolder(
   ticket: TicketRecord,
   {email, name, title, company}: Holder,
 ): TicketRecord {
-  const qrPayload =
-    email === ticket.email ? ticket.qrPayload : generateQrPayload();
-  return {...ticket, email, name, title, company, qrPayload};
+  const updatedTicket = {...ticket, email, name, title, company};
+  return email === ticket.email
+    ? updatedTicket
+    : {...updatedTicket, qrPayload: generateQrPayload(), barcode: null};
 }
 
 export async function loadTicketsForUpdate(
@@ -115,7 +117,9 @@ export async function saveTickets(
     SELECT email FROM tickets WHERE id IN (SELECT unnest(${tickets.map(ticket => ticket.id)}::uuid[]))`);
   const rows = tickets.map(ticket => ({
     ...ticket,
-    searchText: buildSearchText(ticket.name, ticket.company, ticket.email),
+    searchText: normaliseSearchText(
+      `${ticket.name} ${ticket.company} ${ticket.email}`,
+    ),
   }));
   await transaction.execute(sql`
     INSERT INTO tickets (

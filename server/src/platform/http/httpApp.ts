@@ -15,6 +15,7 @@ import {createRateLimit} from '../rateLimit';
 import {createAuthoriser} from './authorise';
 import {createErrorHandler} from './errorHandler';
 import {readIdempotencyKey, readInput, readUpload} from './input';
+import {JSON_CONTENT_TYPE} from './prebuiltJson';
 import type {Call, ResponseWriter, Route} from './route';
 
 /** Mounts `routes` with the method, path, access rule and schema that the endpoint table declares. */
@@ -31,6 +32,7 @@ export function createHttpApp(
     const startedAt = performance.now();
     response.setHeader(SERVER_TIME_HEADER, clock.getNow().getTime());
     response.setHeader('cache-control', 'no-store');
+    response.setHeader('x-content-type-options', 'nosniff');
     response.on('finish', () => {
       // The route pattern is logged because a URL can hold a search term or a projector token.
       logger.info({
@@ -64,13 +66,16 @@ export function createHttpApp(
       if (typeof result === 'function') {
         (result as ResponseWriter)(request, response);
       } else {
-        response.json(result);
+        // response.json() would parse and rebuild this header for every response.
+        response
+          .setHeader('content-type', JSON_CONTENT_TYPE)
+          .end(JSON.stringify(result));
       }
     };
   }
 
   const app = express().disable('x-powered-by').disable('etag');
-  app.use(prepareResponse, helmet.xContentTypeOptions());
+  app.use(prepareResponse);
   // Only the projector is a page for browsers, so only it needs the full set of headers.
   app.use(
     '/projector',

@@ -2,6 +2,8 @@ import {gzipSync} from 'node:zlib';
 import {hashText} from '../secrets';
 import type {ResponseWriter} from './route';
 
+export const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+
 /** Serialises and compresses `value` once, for a response that many clients share. */
 export function prebuildJsonResponse(value: unknown): ResponseWriter {
   const json = JSON.stringify(value);
@@ -17,7 +19,7 @@ export function prebuildJsonResponse(value: unknown): ResponseWriter {
       response.status(304).end();
       return;
     }
-    response.setHeader('content-type', 'application/json; charset=utf-8');
+    response.setHeader('content-type', JSON_CONTENT_TYPE);
     if (request.acceptsEncodings('gzip')) {
       response.setHeader('content-encoding', 'gzip').end(gzippedBody);
     } else {
