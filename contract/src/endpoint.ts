@@ -16,6 +16,8 @@ export type Endpoint = {
   request?: z.ZodObject;
   /** Name of the multipart field that carries an uploaded file. */
   uploadField?: string;
+  /** Generates a file, and counts towards `limits.filesPerMinute`. */
+  isFileExport?: boolean;
   /** Absent when the response is not JSON. */
   response?: z.ZodType;
 };

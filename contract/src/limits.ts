@@ -3,6 +3,7 @@ export const limits = {
   requestTimeoutMs: 10_000,
   requestBodyBytes: 256 * 1024,
   writesPerMinute: 600,
+  filesPerMinute: 20,
   pageSize: 30,
 
   codeLength: 6,

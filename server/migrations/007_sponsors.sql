@@ -26,3 +26,9 @@ CREATE TABLE quiz_attempts (
   finished_at timestamptz,
   PRIMARY KEY (quiz_id, user_id)
 );
+CREATE INDEX ON quiz_attempts (user_id);
+
+-- Running totals, so that a rank is an index scan and not a sum over every attempt.
+ALTER TABLE users ADD quiz_score integer, ADD quiz_finished_at timestamptz;
+CREATE INDEX ON users ((-quiz_score), quiz_finished_at, id) INCLUDE (quiz_score)
+WHERE quiz_score IS NOT NULL AND role = 'attendee' AND NOT is_revoked;

@@ -126,6 +126,7 @@ export const accountEndpoints = {
     path: '/me/export',
     access: 'user',
     summary: 'Returns the caller’s personal data as a JSON file.',
+    isFileExport: true,
     response: fileSchema,
   },
 } as const satisfies EndpointTable;

@@ -74,6 +74,7 @@ export const leadEndpoints = {
     path: '/leads/export',
     access: 'sponsor',
     summary: 'Returns the leads as a CSV file with formulas neutralised.',
+    isFileExport: true,
     response: fileSchema,
   },
   listDisclosures: {

@@ -92,6 +92,7 @@ export const meetingEndpoints = {
     access: 'user',
     summary: 'Returns an accepted meeting as an iCalendar file.',
     request: idRequestSchema,
+    isFileExport: true,
     response: fileSchema,
   },
 } as const satisfies EndpointTable;

@@ -131,6 +131,7 @@ export const peopleEndpoints = {
     summary:
       'Returns all connections, or the one with `userId`, as a vCard file.',
     request: z.object({userId: idSchema.optional()}),
+    isFileExport: true,
     response: fileSchema,
   },
 } as const satisfies EndpointTable;

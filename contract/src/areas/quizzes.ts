@@ -105,6 +105,7 @@ export const quizEndpoints = {
     path: '/sponsor/quiz/code',
     access: 'sponsor',
     summary: 'Returns the stand code as a PNG of its QR code.',
+    isFileExport: true,
     response: fileSchema,
   },
   saveQuiz: {

@@ -74,6 +74,7 @@ export const ticketEndpoints = {
     access: 'user',
     summary:
       'Returns the ticket as a signed .pkpass, or as a PNG when no certificate is set.',
+    isFileExport: true,
     response: fileSchema.extend({kind: z.enum(['pass', 'image'])}),
   },
   searchTickets: {

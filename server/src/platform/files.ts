@@ -1,6 +1,7 @@
 import type {EncodedFile} from '@foyer/contract';
 import Papa from 'papaparse';
 import QRCode from 'qrcode';
+import sharp from 'sharp';
 
 // Excel reads a CSV file as UTF-8 only when it starts with this mark.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -32,9 +33,11 @@ export async function encodeQrImage(
   fileName: string,
   text: string,
 ): Promise<EncodedFile> {
+  // sharp encodes off the main thread, unlike the QR library's own PNG writer.
+  const svg = await QRCode.toString(text, {type: 'svg', width: 1024});
   return encodeFile(
     fileName,
     'image/png',
-    await QRCode.toBuffer(text, {scale: 24}),
+    await sharp(Buffer.from(svg)).png().toBuffer(),
   );
 }

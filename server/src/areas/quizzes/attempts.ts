@@ -61,5 +61,11 @@ export async function submitQuiz(
     UPDATE quiz_attempts SET score = ${score}, finished_at = ${now}
     WHERE quiz_id = ${id} AND user_id = ${userId} AND score IS NULL
     RETURNING quiz_id AS "quizId", user_id AS "userId", score, finished_at AS "finishedAt"`);
-  return requireFound(attempt, 'already_attempted');
+  if (!attempt) {
+    throw new ApiError('already_attempted');
+  }
+  await transaction.execute(sql`
+    UPDATE users SET quiz_score = coalesce(quiz_score, 0) + ${score}, quiz_finished_at = ${now}
+    WHERE id = ${userId}`);
+  return attempt;
 }

@@ -5,25 +5,27 @@ import type {Queryable} from '../../platform/database';
 import {toList} from '../../platform/http/lists';
 import {buildListedSql} from '../people/visibility';
 
+const isRankedSql = sql`quiz_score IS NOT NULL AND role = 'attendee' AND NOT is_revoked`;
+
 export async function getLeaderboard(
   database: Queryable,
   {userId, role}: Caller,
 ): Promise<ResponseOf<'getLeaderboard'>> {
-  const rankings = await database.queryRows<Ranking>(sql`
-    WITH ranked AS (
-      SELECT user_id, sum(score) AS score,
-        row_number() OVER (ORDER BY sum(score) DESC, max(finished_at), user_id) AS rank
-      FROM quiz_attempts JOIN users ON id = user_id
-      WHERE score IS NOT NULL AND role = 'attendee' AND NOT is_revoked
-      GROUP BY user_id
-    )
-    SELECT rank, score, user_id = ${userId} AS "isMe", coalesce((
-      SELECT nullif(name, '') FROM users person
-      WHERE id = ranked.user_id AND (id = ${userId} OR ${role === 'editor'} OR ${buildListedSql(userId)})
-    ), 'Attendee') AS name
-    FROM ranked WHERE rank <= ${limits.leaderboardSize} OR user_id = ${userId} ORDER BY rank`);
+  const columnsSql = sql`
+    quiz_score AS score, id = ${userId} AS "isMe",
+    CASE WHEN name <> '' AND (id = ${userId} OR ${role === 'editor'} OR ${buildListedSql(userId)})
+      THEN name ELSE 'Attendee' END AS name`;
+  const leaders = await database.queryRows<Omit<Ranking, 'rank'>>(sql`
+    SELECT ${columnsSql} FROM users person WHERE ${isRankedSql}
+    ORDER BY -quiz_score, quiz_finished_at, id LIMIT ${limits.leaderboardSize}`);
+  const ownRanking = await database.queryFirst<Ranking>(sql`
+    SELECT ${columnsSql}, (
+      SELECT count(*) FROM users WHERE ${isRankedSql}
+        AND (-quiz_score, quiz_finished_at, id) <= (-person.quiz_score, person.quiz_finished_at, person.id)
+    ) AS rank
+    FROM users person WHERE id = ${userId} AND ${isRankedSql}`);
   return {
-    ...toList(rankings.slice(0, limits.leaderboardSize)),
-    me: rankings.find(ranking => ranking.isMe) ?? null,
+    ...toList(leaders.map((leader, index) => ({...leader, rank: index + 1}))),
+    me: ownRanking ?? null,
   };
 }

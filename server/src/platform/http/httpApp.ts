@@ -27,6 +27,7 @@ export function createHttpApp(
   const {clock, database, logger} = context;
   const authorise = createAuthoriser(authenticate, context.feedSecret);
   const consumeWriteQuota = createRateLimit(limits.writesPerMinute, 60);
+  const consumeFileQuota = createRateLimit(limits.filesPerMinute, 60);
 
   const prepareResponse: RequestHandler = (request, response, next) => {
     const startedAt = performance.now();
@@ -53,6 +54,9 @@ export function createHttpApp(
       );
       if (caller && endpoint.method !== 'GET') {
         await consumeWriteQuota(caller.userId);
+      }
+      if (caller && endpoint.isFileExport) {
+        await consumeFileQuota(caller.userId);
       }
       const call = {
         caller,
