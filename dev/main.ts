@@ -24,7 +24,9 @@ async function runDevServer(): Promise<void> {
   await migrateDatabase(devDatabaseUrl);
 
   const clock = createAdjustableClock(getMidMorning(sampleEvent));
-  const mailer = createMemoryMailer();
+  const mailer = createMemoryMailer(({to, subject}) =>
+    console.log(`Mail to ${to}: ${subject}`),
+  );
   const apiUrl = `http://${HOST}:${API_PORT}`;
   const {
     context: {database},

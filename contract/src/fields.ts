@@ -59,10 +59,12 @@ export const webUrlSchema = createTextSchema(limits.linkLength).check(
   }),
 );
 
-export const fileSchema = z.object({
-  fileName: z.string(),
-  contentType: z.string(),
-  base64: z.string(),
-});
+export const fileSchema = z
+  .object({
+    fileName: z.string(),
+    contentType: z.string(),
+    base64: z.string(),
+  })
+  .meta({id: 'File'});
 
 export type EncodedFile = z.infer<typeof fileSchema>;

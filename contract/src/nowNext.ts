@@ -9,7 +9,7 @@ function listLiveSessions(sessions: Session[], stageId: string): Session[] {
   );
 }
 
-export function listUpcomingSessions(
+function listUpcomingSessions(
   sessions: Session[],
   stageId: string,
   now: number,

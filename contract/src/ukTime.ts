@@ -1,7 +1,7 @@
 import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
 import {limits} from './limits';
 
-export const UK_TIME_ZONE = 'Europe/London';
+const UK_TIME_ZONE = 'Europe/London';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const SLOT_MS = limits.slotMinutes * MINUTE_MS;

@@ -6,6 +6,7 @@ export const peopleApi = baseApi.injectEndpoints({
     searchPeople: build.infiniteQuery<List<Person>, string, string | null>({
       infiniteQueryOptions: {
         initialPageParam: null,
+        refetchCachedPages: false,
         getNextPageParam: lastPage => lastPage.next,
       },
       queryFn: ({queryArg, pageParam}, api) =>

@@ -1,6 +1,6 @@
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 
-export const quizzesApi = baseApi.injectEndpoints({
+const quizzesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     exportStandCode: build.mutation(defineMutation('exportStandCode')),
     startQuiz: build.mutation(defineMutation('startQuiz')),

@@ -1,6 +1,6 @@
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 
-export const safetyApi = baseApi.injectEndpoints({
+const safetyApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listBlocks: build.query(defineQuery('listBlocks', 'People')),
     blockUser: build.mutation(

@@ -1,6 +1,6 @@
 import {baseApi, defineMutation, defineQuery, shortLived} from './baseApi';
 
-export const sponsorsApi = baseApi.injectEndpoints({
+const sponsorsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listSponsors: build.query(defineQuery('listSponsors', 'Sponsors')),
     updateSponsor: build.mutation(defineMutation('updateSponsor', 'Sponsors')),

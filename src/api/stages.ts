@@ -1,6 +1,6 @@
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 
-export const stagesApi = baseApi.injectEndpoints({
+const stagesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getOverview: build.query(
       defineQuery('getOverview', 'QuestionQueue', 'Reports', 'Tickets'),

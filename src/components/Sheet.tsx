@@ -1,8 +1,8 @@
 import XIcon from 'lucide-react-native/icons/x';
+import {useState} from 'react';
 import {type ReactElement, type ReactNode, useRef} from 'react';
 import {
   Platform,
-  Keyboard,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -14,15 +14,17 @@ import {layout, palette, radii, spacing} from '../constants/theme';
 import {useIsMotionReduced} from '../utils/accessibility';
 import {useIsKeyboardVisible} from '../utils/useIsKeyboardVisible';
 import {AppText} from './AppText';
+import {Button} from './Button';
 import {IconButton} from './IconButton';
-import {Column, Fill, Row} from './layout';
+import {ButtonRow, Column, Fill, Row} from './layout';
 import {Overlay} from './Overlay';
+import {FieldError} from './TextField';
 
 type Props = {
   title: string;
   children: ReactNode;
   footer?: ReactNode;
-  /** While true only the Close button closes the sheet, so a stray tap loses no text. */
+  /** While true, closing the sheet asks first. */
   hasUnsavedText?: boolean;
   onClose: () => void;
 };
@@ -43,23 +45,46 @@ export function Sheet({
   const paddingBottom =
     useIsKeyboardVisible() && Platform.OS === 'android' ? insets.bottom : 0;
 
-  function hideSheet(): void {
-    sheetRef.current?.hide();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (hasUnsavedText) {
+      setIsConfirmingDiscard(true);
+    } else {
+      sheetRef.current?.hide();
+    }
   }
+
+  const visibleFooter = isConfirmingDiscard ? (
+    <>
+      <FieldError message="Discard what you have typed?" />
+      <ButtonRow>
+        <Button
+          variant="quiet"
+          label="Keep editing"
+          onPress={() => setIsConfirmingDiscard(false)}
+        />
+        <Button variant="destructive" label="Discard" onPress={onClose} />
+      </ButtonRow>
+    </>
+  ) : (
+    footer
+  );
 
   return (
     // The library's own Modal cannot be given an accessible name.
     <Overlay
       aria-label={title}
       onShow={() => sheetRef.current?.show()}
-      onRequestClose={hasUnsavedText ? Keyboard.dismiss : hideSheet}>
+      onRequestClose={requestClose}>
       <ActionSheet
         ref={sheetRef}
         isModal={false}
         animated={!isMotionReduced}
         safeAreaInsets={insets}
         drawUnderStatusBar={false}
-        closeOnTouchBackdrop={!hasUnsavedText}
+        closeOnTouchBackdrop={false}
+        onTouchBackdrop={requestClose}
         closeOnPressBack={false}
         backdropProps={{accessible: false, focusable: false}}
         containerStyle={styles.sheet}
@@ -78,7 +103,7 @@ export function Sheet({
                 {title}
               </AppText>
             </Fill>
-            <IconButton icon={XIcon} label="Close" onPress={hideSheet} />
+            <IconButton icon={XIcon} label="Close" onPress={requestClose} />
           </Row>
           <ScrollView
             tabIndex={0}
@@ -86,9 +111,9 @@ export function Sheet({
             contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer ? (
+          {visibleFooter ? (
             <Column gap="small" style={styles.footer}>
-              {footer}
+              {visibleFooter}
             </Column>
           ) : null}
         </View>

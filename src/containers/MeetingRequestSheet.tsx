@@ -7,6 +7,7 @@ import {
   type Session,
   SLOT_MS,
 } from '@foyer/contract';
+import {useNavigation} from '@react-navigation/native';
 import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
 import {type ReactElement, useState} from 'react';
 import {useAgendaState} from '../api/agenda';
@@ -41,6 +42,7 @@ export function MeetingRequestSheet({
   onSent,
   onClose,
 }: Props): ReactElement {
+  const navigation = useNavigation();
   const agenda = useAgendaState().data;
   const now = useNow();
   const reminderLeads = useReminderLeads();
@@ -83,7 +85,28 @@ export function MeetingRequestSheet({
     }
   }
 
-  const footer = startsAt && (
+  function openThread(): void {
+    onClose();
+    navigation.navigate('Thread', {userId: invitee.id, name: invitee.name});
+  }
+
+  const title = `Meet ${invitee.name}`;
+  if (!startsAt || toFailure(busySlots.error).code === 'meetings_disabled') {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <EmptyState
+          icon={CalendarXIcon}
+          title={
+            startsAt ? 'Not taking meeting requests' : 'No free slots left'
+          }
+          hint="You can still arrange a time by message.">
+          <Button label="Send a message" onPress={openThread} />
+        </EmptyState>
+      </Sheet>
+    );
+  }
+
+  const footer = (
     <>
       <FieldError message={failure && toFailure(failure).message} />
       <AppText variant="detail" align="center" numberOfLines={1}>
@@ -103,64 +126,52 @@ export function MeetingRequestSheet({
 
   return (
     <Sheet
-      title={`Meet ${invitee.name}`}
+      title={title}
       hasUnsavedText={note !== ''}
       footer={footer}
       onClose={onClose}>
-      {startsAt ? (
-        <>
-          <SlotPicker
-            slots={slots.filter(
-              slot => Date.parse(slot.startsAt) >= currentHour,
-            )}
-            value={startsAt}
-            onChange={setChosenTime}
-          />
-          {remindedSession && (
-            <Notice
-              text={`This overlaps “${remindedSession.title}”, which you set a reminder for.`}
-            />
-          )}
-          <TimeField
-            label="Or pick a time"
-            value={startsAt}
-            minuteInterval={15}
-            onChange={setChosenTime}
-          />
-          {meetingPoints.length > 0 && (
-            <ChoiceGroup label="Suggested meeting points" role="radiogroup">
-              {meetingPoints.map(point => (
-                <ChoiceChip
-                  key={point}
-                  role="radio"
-                  label={point}
-                  isChecked={point === place}
-                  onPress={() => setPlace(point)}
-                />
-              ))}
-            </ChoiceGroup>
-          )}
-          <TextField
-            label="Meeting point"
-            value={place}
-            onChangeText={setPlace}
-            maxLength={limits.nameLength}
-          />
-          <TextField
-            label="Note (optional)"
-            multiline
-            value={note}
-            onChangeText={setNote}
-            maxLength={limits.noteLength}
-          />
-        </>
-      ) : (
-        <EmptyState
-          icon={CalendarXIcon}
-          title="No free slots left"
-          hint="Send a message to arrange another way to meet."
+      <SlotPicker
+        slots={slots.filter(slot => Date.parse(slot.startsAt) >= currentHour)}
+        value={startsAt}
+        onChange={setChosenTime}
+      />
+      {remindedSession && (
+        <Notice
+          text={`This overlaps “${remindedSession.title}”, which you set a reminder for.`}
         />
       )}
+      <TimeField
+        label="Or pick a time"
+        value={startsAt}
+        minuteInterval={15}
+        onChange={setChosenTime}
+      />
+      {meetingPoints.length > 0 && (
+        <ChoiceGroup label="Suggested meeting points" role="radiogroup">
+          {meetingPoints.map(point => (
+            <ChoiceChip
+              key={point}
+              role="radio"
+              label={point}
+              isChecked={point === place}
+              onPress={() => setPlace(point)}
+            />
+          ))}
+        </ChoiceGroup>
+      )}
+      <TextField
+        label="Meeting point"
+        value={place}
+        onChangeText={setPlace}
+        maxLength={limits.nameLength}
+      />
+      <TextField
+        label="Note (optional)"
+        multiline
+        value={note}
+        onChangeText={setNote}
+        maxLength={limits.noteLength}
+      />
     </Sheet>
   );
 }

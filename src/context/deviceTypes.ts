@@ -59,7 +59,6 @@ export type ImageSource = {uri: string; token?: string};
 export type AuthorisedImageProps = {
   source: ImageSource;
   resizeMode: 'cover' | 'contain';
-  onError?: () => void;
 };
 
 export interface ImageLoader {
@@ -81,8 +80,7 @@ export type TimeWheelProps = {
   label: string;
   value: Date;
   minuteInterval: 1 | 5 | 15;
-  minimum?: Date;
-  maximum?: Date;
+
   onChange: (value: Date) => void;
 };
 

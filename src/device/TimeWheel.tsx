@@ -18,8 +18,6 @@ export function TimeWheel({
   label,
   value,
   minuteInterval,
-  minimum,
-  maximum,
   onChange,
 }: TimeWheelProps): ReactElement {
   return (
@@ -33,8 +31,6 @@ export function TimeWheel({
       timeZoneOffsetInMinutes={getUkOffsetMinutes(value)}
       date={value}
       minuteInterval={minuteInterval}
-      minimumDate={minimum}
-      maximumDate={maximum}
       onDateChange={onChange}
       style={styles.wheel}
     />

@@ -18,7 +18,6 @@ function buildSource({uri, token}: ImageSource): Source {
 function AuthorisedImage({
   source,
   resizeMode,
-  onError,
 }: AuthorisedImageProps): ReactElement {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -27,7 +26,6 @@ function AuthorisedImage({
         // Clears a recycled list row, which would otherwise show its previous image.
         recyclingKey={source.uri}
         resizeMode={resizeMode}
-        onError={onError}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -89,9 +89,13 @@ export class DoorList {
     try {
       let hasNextPage = true;
       while (hasNextPage) {
-        const {data: page} = await fetchPage(String(this.status.cursor));
-        hasNextPage =
-          page !== undefined && !(await this.storePage(page, now)).isComplete;
+        const {status} = this;
+        const {data: page} = await fetchPage(String(status.cursor));
+        // A changed status means that the list was cleared meanwhile, by a sign-out.
+        if (!page || status !== this.status) {
+          return;
+        }
+        hasNextPage = !(await this.storePage(page, now)).isComplete;
       }
     } finally {
       this.isSyncing = false;
@@ -100,7 +104,7 @@ export class DoorList {
 
   async clearEntries(): Promise<void> {
     await this.lastWrite.catch(noop);
-    this.status = initialStatus;
+    this.status = {...initialStatus};
     this.records.clear();
     this.idsByHash.clear();
     this.lastChunk = {index: 0, entries: []};

@@ -7,7 +7,7 @@ type Queries = ReturnType<typeof baseApi.reducer>['queries'];
 
 // Android cannot read back a stored value of about 2 MB, and a character takes up to three bytes.
 export const MAX_PERSISTED_CHARACTERS = 600_000;
-export const MAX_PERSISTED_QUERIES = 60;
+const MAX_PERSISTED_QUERIES = 60;
 
 // Offline use depends on these, so they are kept before any other.
 const ESSENTIAL_QUERIES: string[] = [
@@ -17,16 +17,27 @@ const ESSENTIAL_QUERIES: string[] = [
   'listReminders',
   'listMeetings',
   'listAnnouncements',
+  'listPolls',
+  'listConversations',
+  'listConnections',
 ] satisfies EndpointName[];
+
+function isWorthPersisting({
+  endpointName,
+  originalArgs,
+  data,
+  error,
+}: NonNullable<Queries[string]>): boolean {
+  const isSearchResult = endpointName === 'searchPeople' && originalArgs !== '';
+  return data !== undefined && !isRefusal(error) && !isSearchResult;
+}
 
 /** Selects the essential queries, then the most recent ones, up to the size limits. */
 export function selectPersistedQueries(
   queries: Queries,
 ): Record<string, unknown> {
   const candidates = Object.entries(queries).flatMap(([cacheKey, query]) =>
-    query?.data !== undefined && !isRefusal(query.error)
-      ? [{cacheKey, query}]
-      : [],
+    query && isWorthPersisting(query) ? [{cacheKey, query}] : [],
   );
   const rankedCandidates = orderBy(
     candidates,

@@ -19,7 +19,11 @@ const BACKGROUND_WINDOW_MS = 20_000;
  * Returns the function that cancels the queries not yet started.
  */
 export function scheduleCatchUp(store: AppStore): () => void {
-  const timers = selectActiveQueries(store.getState()).map(query => {
+  // Refetching the directory returns it to its first page, which would lose the user's scroll position.
+  const queries = selectActiveQueries(store.getState()).filter(
+    query => query.name !== 'searchPeople' || query.hasFailed,
+  );
+  const timers = queries.map(query => {
     const windowMs =
       URGENT_QUERIES.includes(query.name) || query.hasFailed
         ? URGENT_WINDOW_MS

@@ -10,7 +10,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {noop} from 'es-toolkit';
-import {DeviceEventEmitter} from 'react-native';
+import {AppState, DeviceEventEmitter} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {App} from '../../App';
 import {describeOn} from './support/platforms';
@@ -43,6 +43,7 @@ afterAll(() => server.stop());
 
 beforeEach(() => {
   global.fetch = realFetch;
+  AppState.currentState = 'active';
   services = createStandInServices(server.url);
 });
 

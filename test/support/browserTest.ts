@@ -37,13 +37,14 @@ export const test = baseTest.extend({
 
   /** Opens the app in a new browser context, signed in as `email` if given. `phone.user` calls the API as that person. */
   async openPhone({browser, server, apiUrl}, provide) {
-    const pageServer = await preview(
-      createViteConfig({
+    const pageServer = await preview({
+      ...createViteConfig({
         apiUrl,
         port: 0,
         panelApi: createPanelApi(server.context),
       }),
-    );
+      logLevel: 'silent',
+    });
     const pageErrors = [];
 
     await provide(async ({email, ...contextOptions} = {}) => {

@@ -55,17 +55,19 @@ const editableFieldsSchema = z.object({
   isOnboarded: z.boolean(),
 });
 
-export const userSchema = editableFieldsSchema.extend({
-  id: idSchema,
-  email: z.string(),
-  // Empty until onboarding when the ticket carries no name.
-  name: z.string(),
-  ticketId: idSchema,
-  role: roleSchema,
-  sponsorId: idSchema.nullable(),
-  isSuspended: z.boolean(),
-  createdAt: timeSchema,
-});
+export const userSchema = editableFieldsSchema
+  .extend({
+    id: idSchema,
+    email: z.string(),
+    // Empty until onboarding when the ticket carries no name.
+    name: z.string(),
+    ticketId: idSchema,
+    role: roleSchema,
+    sponsorId: idSchema.nullable(),
+    isSuspended: z.boolean(),
+    createdAt: timeSchema,
+  })
+  .meta({id: 'User'});
 
 export type Role = z.infer<typeof roleSchema>;
 export type User = z.infer<typeof userSchema>;

@@ -17,12 +17,14 @@ export const overrideSchema = z.object({
   nextSessionId: idSchema.nullable(),
 });
 
-export const stageSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  order: z.number(),
-  override: overrideSchema.nullable(),
-});
+export const stageSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    order: z.number(),
+    override: overrideSchema.nullable(),
+  })
+  .meta({id: 'Stage'});
 
 export const sessionFieldsSchema = z.object({
   stageId: idSchema,
@@ -35,10 +37,12 @@ export const sessionFieldsSchema = z.object({
   endsAt: timeSchema,
 });
 
-const sessionSchema = sessionFieldsSchema.extend({
-  id: idSchema,
-  isCancelled: z.boolean(),
-});
+const sessionSchema = sessionFieldsSchema
+  .extend({
+    id: idSchema,
+    isCancelled: z.boolean(),
+  })
+  .meta({id: 'Session'});
 
 const agendaSchema = z.object({
   event: eventSchema,
@@ -46,18 +50,22 @@ const agendaSchema = z.object({
   sessions: z.array(sessionSchema),
 });
 
-const reminderSchema = z.object({
-  userId: idSchema,
-  sessionId: idSchema,
-  leadMinutes: z.number(),
-  localNotificationId: z.string(),
-});
+const reminderSchema = z
+  .object({
+    userId: idSchema,
+    sessionId: idSchema,
+    leadMinutes: z.number(),
+    localNotificationId: z.string(),
+  })
+  .meta({id: 'Reminder'});
 
-export const announcementSchema = z.object({
-  id: idSchema,
-  text: z.string(),
-  createdAt: timeSchema,
-});
+export const announcementSchema = z
+  .object({
+    id: idSchema,
+    text: z.string(),
+    createdAt: timeSchema,
+  })
+  .meta({id: 'Announcement'});
 
 export type Stage = z.infer<typeof stageSchema>;
 export type Override = z.infer<typeof overrideSchema>;

@@ -4,19 +4,21 @@ import {z} from 'zod';
 import type {EndpointTable} from '../endpoint';
 import {createListSchema, idSchema, timeSchema} from '../fields';
 
-const doorEntrySchema = z.object({
-  id: idSchema,
-  /** Increases with every change to any ticket. */
-  revision: z.number(),
-  name: z.string(),
-  company: z.string(),
-  type: z.string(),
-  codeHashes: z.array(z.string()),
-  isRevoked: z.boolean(),
-  checkIn: z
-    .object({scanId: z.string(), at: timeSchema, by: z.string()})
-    .nullable(),
-});
+const doorEntrySchema = z
+  .object({
+    id: idSchema,
+    /** Increases with every change to any ticket. */
+    revision: z.number(),
+    name: z.string(),
+    company: z.string(),
+    type: z.string(),
+    codeHashes: z.array(z.string()),
+    isRevoked: z.boolean(),
+    checkIn: z
+      .object({scanId: z.string(), at: timeSchema, by: z.string()})
+      .nullable(),
+  })
+  .meta({id: 'DoorEntry'});
 
 const scanOutcomeSchema = z.enum(['admitted', 'duplicate', 'afterRevocation']);
 

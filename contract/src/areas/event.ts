@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {createRequiredTextSchema, webUrlSchema} from '../fields';
 import {limits} from '../limits';
 
-export const clockSchema = z.iso.time({
+const clockSchema = z.iso.time({
   precision: -1,
   error: 'Use a 24-hour time such as 08:00.',
 });
@@ -45,6 +45,7 @@ export const eventSchema = z
   .refine(event => event.opensAt < event.closesAt, {
     path: ['closesAt'],
     error: 'Must be later than opensAt.',
-  });
+  })
+  .meta({id: 'Event'});
 
 export type EventDetails = z.infer<typeof eventSchema>;

@@ -12,31 +12,35 @@ import {scanRequestSchema} from './people';
 
 const leadSourceSchema = z.enum(['scan', 'booking']);
 
-const leadSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  title: z.string(),
-  company: z.string(),
-  email: z.string().nullable(),
-  source: leadSourceSchema,
-  note: z.string(),
-  createdAt: timeSchema,
-});
+const leadSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    title: z.string(),
+    company: z.string(),
+    email: z.string().nullable(),
+    source: leadSourceSchema,
+    note: z.string(),
+    createdAt: timeSchema,
+  })
+  .meta({id: 'Lead'});
 
 /** `basic` shares name, title and company. `email` adds the address. */
 const consentSchema = z.enum(['basic', 'email', 'withdrawn']);
 
 /** A lead as its subject sees it. */
-const disclosureSchema = z.object({
-  sponsorId: idSchema,
-  sponsorName: z.string(),
-  logoKey: idSchema.nullable(),
-  source: leadSourceSchema,
-  /** Null until the attendee answers the prompt; the sponsor then has the `basic` fields. */
-  consent: consentSchema.nullable(),
-  createdAt: timeSchema,
-  decidedAt: timeSchema.nullable(),
-});
+const disclosureSchema = z
+  .object({
+    sponsorId: idSchema,
+    sponsorName: z.string(),
+    logoKey: idSchema.nullable(),
+    source: leadSourceSchema,
+    /** Null until the attendee answers the prompt.meta({id: 'Disclosure'}); the sponsor then has the `basic` fields. */
+    consent: consentSchema.nullable(),
+    createdAt: timeSchema,
+    decidedAt: timeSchema.nullable(),
+  })
+  .meta({id: 'Disclosure'});
 
 export type Lead = z.infer<typeof leadSchema>;
 export type Consent = z.infer<typeof consentSchema>;

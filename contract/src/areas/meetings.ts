@@ -12,21 +12,29 @@ import {
 import {limits} from '../limits';
 import {personSchema} from './people';
 
-export const meetingSchema = z.object({
-  id: idSchema,
-  kind: z.enum(['peer', 'sponsor']),
-  requesterId: idSchema,
-  inviteeId: idSchema,
-  sponsorId: idSchema.nullable(),
-  startsAt: timeSchema,
-  durationMin: z.number(),
-  place: z.string(),
-  note: z.string().nullable(),
-  status: z.enum(['requested', 'accepted', 'declined', 'cancelled', 'expired']),
-  cancelReason: z.string().nullable(),
-  /** The other party as the caller may see them: a person, a sponsor, or a lead's shared fields. */
-  counterpart: personSchema.omit({id: true}),
-});
+export const meetingSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(['peer', 'sponsor']),
+    requesterId: idSchema,
+    inviteeId: idSchema,
+    sponsorId: idSchema.nullable(),
+    startsAt: timeSchema,
+    durationMin: z.number(),
+    place: z.string(),
+    note: z.string().nullable(),
+    status: z.enum([
+      'requested',
+      'accepted',
+      'declined',
+      'cancelled',
+      'expired',
+    ]),
+    cancelReason: z.string().nullable(),
+    /** The other party as the caller may see them: a person, a sponsor, or a lead's shared fields. */
+    counterpart: personSchema.omit({id: true}),
+  })
+  .meta({id: 'Meeting'});
 
 export type Meeting = z.infer<typeof meetingSchema>;
 

@@ -10,24 +10,28 @@ import {
 import {limits} from '../limits';
 import {personSchema} from './people';
 
-const messageSchema = z.object({
-  id: idSchema,
-  /** Increases with each message, and orders a thread. */
-  sequence: z.number(),
-  senderId: idSchema,
-  recipientId: idSchema,
-  text: z.string(),
-  photoKey: idSchema.nullable(),
-  createdAt: timeSchema,
-});
+const messageSchema = z
+  .object({
+    id: idSchema,
+    /** Increases with each message, and orders a thread. */
+    sequence: z.number(),
+    senderId: idSchema,
+    recipientId: idSchema,
+    text: z.string(),
+    photoKey: idSchema.nullable(),
+    createdAt: timeSchema,
+  })
+  .meta({id: 'Message'});
 
-const conversationSchema = z.object({
-  person: personSchema,
-  /** Set when `person` represents a sponsor. */
-  sponsorName: z.string().nullable(),
-  lastMessage: messageSchema,
-  unreadCount: z.number(),
-});
+const conversationSchema = z
+  .object({
+    person: personSchema,
+    /** Set when `person` represents a sponsor. */
+    sponsorName: z.string().nullable(),
+    lastMessage: messageSchema,
+    unreadCount: z.number(),
+  })
+  .meta({id: 'Conversation'});
 
 export type Message = z.infer<typeof messageSchema>;
 export type Conversation = z.infer<typeof conversationSchema>;

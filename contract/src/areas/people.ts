@@ -12,44 +12,52 @@ import {
 } from '../fields';
 import {limits} from '../limits';
 
-export const personSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  title: z.string(),
-  company: z.string(),
-  photoKey: idSchema.nullable(),
-});
+export const personSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    title: z.string(),
+    company: z.string(),
+    photoKey: idSchema.nullable(),
+  })
+  .meta({id: 'Person'});
 
-const profileSchema = personSchema.extend({
-  bio: z.string(),
-  industry: z.string().nullable(),
-  interests: z.array(z.string()),
-  sharedInterests: z.array(z.string()),
-  acceptsMeetings: z.boolean(),
-  sponsorName: z.string().nullable(),
-  connection: z.object({id: idSchema, note: z.string()}).nullable(),
-  contact: z
-    .object({email: z.string(), phone: z.string(), link: z.string()})
-    .nullable(),
-});
+const profileSchema = personSchema
+  .extend({
+    bio: z.string(),
+    industry: z.string().nullable(),
+    interests: z.array(z.string()),
+    sharedInterests: z.array(z.string()),
+    acceptsMeetings: z.boolean(),
+    sponsorName: z.string().nullable(),
+    connection: z.object({id: idSchema, note: z.string()}).nullable(),
+    contact: z
+      .object({email: z.string(), phone: z.string(), link: z.string()})
+      .nullable(),
+  })
+  .meta({id: 'Profile'});
 
-const matchSchema = z.object({
-  userId: idSchema,
-  otherId: idSchema,
-  score: z.number(),
-  reasons: z.array(z.string()),
-  person: personSchema,
-});
+const matchSchema = z
+  .object({
+    userId: idSchema,
+    otherId: idSchema,
+    score: z.number(),
+    reasons: z.array(z.string()),
+    person: personSchema,
+  })
+  .meta({id: 'Match'});
 
-const connectionSchema = z.object({
-  id: idSchema,
-  userA: idSchema,
-  userB: idSchema,
-  source: z.literal('scan'),
-  createdAt: timeSchema,
-  note: z.string(),
-  person: personSchema,
-});
+const connectionSchema = z
+  .object({
+    id: idSchema,
+    userA: idSchema,
+    userB: idSchema,
+    source: z.literal('scan'),
+    createdAt: timeSchema,
+    note: z.string(),
+    person: personSchema,
+  })
+  .meta({id: 'Connection'});
 
 export const scanRequestSchema = z.object({
   qrPayload: createRequiredTextSchema(4096),

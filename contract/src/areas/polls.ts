@@ -10,18 +10,22 @@ import {
 } from '../fields';
 import {limits} from '../limits';
 
-export const pollSchema = z.object({
-  id: idSchema,
-  sessionId: idSchema.nullable(),
-  question: z.string(),
-  options: z.array(
-    z.object({id: idSchema, label: z.string(), votes: z.number()}),
-  ),
-  status: z.enum(['draft', 'open', 'closed']),
-  openedAt: timeSchema.nullable(),
-});
+export const pollSchema = z
+  .object({
+    id: idSchema,
+    sessionId: idSchema.nullable(),
+    question: z.string(),
+    options: z.array(
+      z.object({id: idSchema, label: z.string(), votes: z.number()}),
+    ),
+    status: z.enum(['draft', 'open', 'closed']),
+    openedAt: timeSchema.nullable(),
+  })
+  .meta({id: 'Poll'});
 
-const votablePollSchema = pollSchema.extend({myOptionId: idSchema.nullable()});
+const votablePollSchema = pollSchema
+  .extend({myOptionId: idSchema.nullable()})
+  .meta({id: 'VotablePoll'});
 
 export const optionLabelsSchema = z
   .array(createRequiredTextSchema(limits.optionLength))

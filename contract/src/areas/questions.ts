@@ -9,26 +9,32 @@ import {
 } from '../fields';
 import {limits} from '../limits';
 
-export const publicQuestionSchema = z.object({
-  id: idSchema,
-  sessionId: idSchema,
-  text: z.string(),
-  status: z.enum(['pending', 'approved', 'rejected']),
-  upvotes: z.number(),
-  isOnStage: z.boolean(),
-  isAnswered: z.boolean(),
-  createdAt: timeSchema,
-});
+export const publicQuestionSchema = z
+  .object({
+    id: idSchema,
+    sessionId: idSchema,
+    text: z.string(),
+    status: z.enum(['pending', 'approved', 'rejected']),
+    upvotes: z.number(),
+    isOnStage: z.boolean(),
+    isAnswered: z.boolean(),
+    createdAt: timeSchema,
+  })
+  .meta({id: 'PublicQuestion'});
 
-const questionSchema = publicQuestionSchema.extend({
-  isMine: z.boolean(),
-  isUpvoted: z.boolean(),
-});
+const questionSchema = publicQuestionSchema
+  .extend({
+    isMine: z.boolean(),
+    isUpvoted: z.boolean(),
+  })
+  .meta({id: 'Question'});
 
-const queuedQuestionSchema = publicQuestionSchema.extend({
-  authorId: idSchema.nullable(),
-  authorName: z.string().nullable(),
-});
+const queuedQuestionSchema = publicQuestionSchema
+  .extend({
+    authorId: idSchema.nullable(),
+    authorName: z.string().nullable(),
+  })
+  .meta({id: 'QueuedQuestion'});
 
 export type PublicQuestion = z.infer<typeof publicQuestionSchema>;
 export type Question = z.infer<typeof questionSchema>;

@@ -26,12 +26,14 @@ export const quizFieldsSchema = z.object({
   questions: z.array(quizQuestionSchema).min(1).max(limits.quizQuestionCount),
 });
 
-const quizSchema = quizFieldsSchema.extend({
-  id: idSchema,
-  sponsorId: idSchema,
-  standCode: z.string(),
-  attemptCount: z.number(),
-});
+const quizSchema = quizFieldsSchema
+  .extend({
+    id: idSchema,
+    sponsorId: idSchema,
+    standCode: z.string(),
+    attemptCount: z.number(),
+  })
+  .meta({id: 'Quiz'});
 
 const playableQuizSchema = z.object({
   id: idSchema,
@@ -47,12 +49,14 @@ const quizAttemptSchema = z.object({
   finishedAt: timeSchema,
 });
 
-const rankingSchema = z.object({
-  rank: z.number(),
-  name: z.string(),
-  score: z.number(),
-  isMe: z.boolean(),
-});
+const rankingSchema = z
+  .object({
+    rank: z.number(),
+    name: z.string(),
+    score: z.number(),
+    isMe: z.boolean(),
+  })
+  .meta({id: 'Ranking'});
 
 export type Quiz = z.infer<typeof quizSchema>;
 export type QuizFields = z.infer<typeof quizFieldsSchema>;

@@ -13,23 +13,27 @@ import {limits} from '../limits';
 const userRequestSchema = z.object({userId: idSchema});
 
 /** A block or a suspension. `name` is the person's name when it was imposed. */
-const restrictionSchema = z.object({
-  userId: idSchema,
-  name: z.string(),
-  createdAt: timeSchema,
-});
+const restrictionSchema = z
+  .object({
+    userId: idSchema,
+    name: z.string(),
+    createdAt: timeSchema,
+  })
+  .meta({id: 'Restriction'});
 
-const reportSchema = z.object({
-  id: idSchema,
-  kind: z.enum(['profile', 'message']),
-  subjectId: idSchema,
-  subjectName: z.string(),
-  reporterName: z.string().nullable(),
-  reason: z.string(),
-  content: z.string(),
-  photoKey: idSchema.nullable(),
-  createdAt: timeSchema,
-});
+const reportSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(['profile', 'message']),
+    subjectId: idSchema,
+    subjectName: z.string(),
+    reporterName: z.string().nullable(),
+    reason: z.string(),
+    content: z.string(),
+    photoKey: idSchema.nullable(),
+    createdAt: timeSchema,
+  })
+  .meta({id: 'Report'});
 
 export type Restriction = z.infer<typeof restrictionSchema>;
 export type Report = z.infer<typeof reportSchema>;

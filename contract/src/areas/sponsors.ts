@@ -26,26 +26,30 @@ export const sponsorFieldsSchema = z.object({
     .max(limits.sponsorLinkCount),
 });
 
-const sponsorSchema = sponsorFieldsSchema.extend({
-  id: idSchema,
-  name: z.string(),
-  logoKey: idSchema.nullable(),
-  quiz: z
-    .object({
-      id: idSchema,
-      questionCount: z.number(),
-      myScore: z.number().nullable(),
-    })
-    .nullable(),
-});
+const sponsorSchema = sponsorFieldsSchema
+  .extend({
+    id: idSchema,
+    name: z.string(),
+    logoKey: idSchema.nullable(),
+    quiz: z
+      .object({
+        id: idSchema,
+        questionCount: z.number(),
+        myScore: z.number().nullable(),
+      })
+      .nullable(),
+  })
+  .meta({id: 'Sponsor'});
 
-const sponsorSlotSchema = z.object({
-  id: idSchema,
-  sponsorId: idSchema,
-  startsAt: timeSchema,
-  /** True when the slot's representative has a demo or a meeting at that time. */
-  booked: z.boolean(),
-});
+const sponsorSlotSchema = z
+  .object({
+    id: idSchema,
+    sponsorId: idSchema,
+    startsAt: timeSchema,
+    /** True when the slot's representative has a demo or a meeting at that time. */
+    booked: z.boolean(),
+  })
+  .meta({id: 'SponsorSlot'});
 
 export type Sponsor = z.infer<typeof sponsorSchema>;
 export type SponsorFields = z.infer<typeof sponsorFieldsSchema>;

@@ -4,17 +4,21 @@ import {idRequestSchema, idSchema} from '../fields';
 import {limits} from '../limits';
 import {overrideSchema, stageSchema} from './agenda';
 
-const delaySchema = z.object({
-  id: idSchema,
-  stageId: idSchema,
-  minutes: z.number(),
-  sessionIds: z.array(idSchema),
-});
+const delaySchema = z
+  .object({
+    id: idSchema,
+    stageId: idSchema,
+    minutes: z.number(),
+    sessionIds: z.array(idSchema),
+  })
+  .meta({id: 'Delay'});
 
-const stageControlsSchema = z.object({
-  projectorUrl: z.string().nullable(),
-  lastDelay: delaySchema.nullable(),
-});
+const stageControlsSchema = z
+  .object({
+    projectorUrl: z.string().nullable(),
+    lastDelay: delaySchema.nullable(),
+  })
+  .meta({id: 'StageControls'});
 
 const projectorRequestSchema = z.object({token: z.base64url().max(100)});
 

@@ -15,17 +15,21 @@ import {limits} from '../limits';
 /** Starts every `qrPayload`, so a phone can reject a foreign code without the network. */
 export const QR_PAYLOAD_PREFIX = 'foyer:';
 
-const deskTicketSchema = z.object({
-  id: idSchema,
-  email: z.string(),
-  name: z.string(),
-  company: z.string(),
-  type: z.string(),
-  status: z.enum(['valid', 'checkedIn', 'revoked']),
-  checkedInAt: timeSchema.nullable(),
-});
+const deskTicketSchema = z
+  .object({
+    id: idSchema,
+    email: z.string(),
+    name: z.string(),
+    company: z.string(),
+    type: z.string(),
+    status: z.enum(['valid', 'checkedIn', 'revoked']),
+    checkedInAt: timeSchema.nullable(),
+  })
+  .meta({id: 'DeskTicket'});
 
-const ticketSchema = deskTicketSchema.extend({qrPayload: z.string()});
+const ticketSchema = deskTicketSchema
+  .extend({qrPayload: z.string()})
+  .meta({id: 'Ticket'});
 
 export const holderFieldsSchema = z.object({
   email: emailSchema,

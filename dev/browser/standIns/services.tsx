@@ -19,7 +19,7 @@ function downloadFile({fileName, contentType, base64}: SharedFile): void {
   }).click();
 }
 
-export function createBrowserStorage({
+function createBrowserStorage({
   storagePrefix,
 }: SimulatedPhone): KeyValueStorage {
   return {

@@ -109,3 +109,15 @@ test('an unsent undo cancels an unsent admission', () => {
     decideAdmission(applyUnsentWrites(entries[0], [admission, undo]), true),
   ).toBe('admit');
 });
+
+test('a page that arrives after the list was cleared is discarded', async () => {
+  const list = await loadAfterSyncs();
+
+  await list.syncEntries(
+    cursor =>
+      list.clearEntries().then(() => createPageFetcher(entries)(cursor)),
+    1,
+  );
+
+  expect(list.listEntries()).toEqual([]);
+});

@@ -50,7 +50,8 @@ export async function findProjectorContent(
     );
   const questions = await database.queryRows<PublicQuestion>(sql`
     SELECT ${publicQuestionColumnsSql} FROM questions
-    WHERE session_id = ${questionSession?.id} AND status = 'approved' AND NOT is_answered
+    WHERE (session_id = ${questionSession?.id} AND status = 'approved' AND NOT is_answered)
+      OR (session_id = ANY(${sessionIds}) AND is_on_stage)
     ORDER BY is_on_stage DESC, upvotes DESC, created_at LIMIT ${QUESTION_COUNT}`);
   const polls = await queryPolls(
     database,

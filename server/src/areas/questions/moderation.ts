@@ -41,11 +41,13 @@ const transitions: Record<
 
 async function unstageOtherQuestions(
   transaction: Transaction,
-  {id, sessionId}: PublicQuestion,
+  stageId: string,
+  questionId: string,
 ): Promise<void> {
   const questions = await transaction.queryRows<PublicQuestion>(sql`
     UPDATE questions SET is_on_stage = false
-    WHERE session_id = ${sessionId} AND is_on_stage AND id <> ${id} RETURNING ${publicQuestionColumnsSql}`);
+    WHERE is_on_stage AND id <> ${questionId} AND session_id IN (SELECT id FROM sessions WHERE stage_id = ${stageId})
+    RETURNING ${publicQuestionColumnsSql}`);
   questions.forEach(question =>
     transaction.publishEvent('everyone', {type: 'question.changed', question}),
   );
@@ -56,12 +58,12 @@ export async function moderateQuestion(
   action: ModerationAction,
   questionId: string,
 ): Promise<PublicQuestion> {
-  const {sessionId} = requireFound(
-    await transaction.queryFirst<{sessionId: string}>(
-      sql`SELECT session_id AS "sessionId" FROM questions WHERE id = ${questionId}`,
-    ),
+  const {stageId} = requireFound(
+    await transaction.queryFirst<{stageId: string}>(sql`
+      SELECT stage_id AS "stageId" FROM questions JOIN sessions ON sessions.id = session_id
+      WHERE questions.id = ${questionId}`),
   );
-  await transaction.acquireLock(`questions:${sessionId}`);
+  await transaction.acquireLock(`questions:${stageId}`);
   const {precondition, assignments} = transitions[action];
   const row = await transaction.queryFirst<ModeratedQuestion>(sql`
     UPDATE questions SET ${assignments} WHERE id = ${questionId} AND ${precondition}
@@ -75,7 +77,7 @@ export async function moderateQuestion(
 
   const {authorId, ...question} = row;
   if (question.isOnStage) {
-    await unstageOtherQuestions(transaction, question);
+    await unstageOtherQuestions(transaction, stageId, questionId);
   }
   if (question.status === 'approved') {
     transaction.publishEvent('everyone', {type: 'question.changed', question});
@@ -88,7 +90,7 @@ export async function moderateQuestion(
   if (action === 'retractQuestion') {
     transaction.publishEvent('everyone', {
       type: 'question.removed',
-      sessionId,
+      sessionId: question.sessionId,
       questionId,
     });
   }
