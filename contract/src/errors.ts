@@ -37,6 +37,10 @@ export const errorCatalogue = {
     message: 'That is not a stand code. Look for the quiz code on the stand.',
   },
   ticket_revoked: {status: 409, message: 'That ticket is no longer valid.'},
+  duplicate_ticket: {
+    status: 409,
+    message: 'That address already has a valid ticket.',
+  },
   connection_removed: {
     status: 409,
     message: 'Ask them to scan your ticket to connect.',

@@ -38,8 +38,9 @@ export const idRequestSchema = z.object({id: idSchema});
 export const emptySchema = z.object({});
 
 export const timeSchema = z.iso
-  .datetime({offset: true})
-  .refine(value => value.startsWith('2'), 'The year is out of range.');
+  .datetime({offset: true, abort: true})
+  .refine(value => value.startsWith('2'), 'The year is out of range.')
+  .overwrite(value => new Date(value).toISOString());
 
 export const emailSchema = z
   .string()

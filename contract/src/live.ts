@@ -83,11 +83,6 @@ export const liveEventSchema = z.discriminatedUnion('type', [
     senderId: idSchema,
     recipientId: idSchema,
   }),
-  z.object({
-    type: z.literal('connection.new'),
-    userId: idSchema,
-    name: z.string(),
-  }),
 ]);
 
 export type LiveEvent = z.infer<typeof liveEventSchema>;

@@ -30,6 +30,8 @@ CREATE UNIQUE INDEX ON sponsors (lower(name));
 CREATE TABLE users (
   id uuid PRIMARY KEY REFERENCES identities,
   email text NOT NULL UNIQUE,
+  -- The ticket that the account was created from. The app shows it while it is theirs and live.
+  first_ticket_id uuid,
   role text NOT NULL DEFAULT 'attendee' CHECK (role IN ('attendee', 'editor', 'sponsor')),
   sponsor_id uuid REFERENCES sponsors,
   name text NOT NULL,
@@ -65,7 +67,7 @@ CREATE TABLE sign_in_codes (
   email text NOT NULL,
   requested_at timestamptz NOT NULL,
   -- The mail job sets the next three, so the queue never holds a code.
-  code_hash text,
+  code_hashes text[] NOT NULL DEFAULT '{}',
   sent_at timestamptz,
   has_ticket boolean
 );

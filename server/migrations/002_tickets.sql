@@ -39,8 +39,11 @@ CREATE TABLE door_scans (
   ticket_id uuid NOT NULL REFERENCES tickets ON DELETE CASCADE,
   scanned_at timestamptz NOT NULL,
   scanned_by uuid REFERENCES users ON DELETE SET NULL,
-  is_after_revocation boolean NOT NULL,
-  is_undone boolean NOT NULL DEFAULT false
+  -- What an out-of-date lane did not know.
+  conflict text CHECK (conflict IN ('afterRevocation', 'afterTransfer')),
+  is_undone boolean NOT NULL DEFAULT false,
+  -- Admitting the previous holder must not check the new one in.
+  is_counted boolean GENERATED ALWAYS AS (NOT is_undone AND conflict IS DISTINCT FROM 'afterTransfer') STORED
 );
 CREATE INDEX ON door_scans (ticket_id, scanned_at, id);
 CREATE INDEX ON door_scans (scanned_by);
@@ -49,8 +52,8 @@ CREATE INDEX ON door_scans (scanned_by);
 CREATE VIEW check_ins AS
 SELECT scan.id, scan.ticket_id, scan.scanned_at, scan.scanned_by
 FROM door_scans scan
-WHERE NOT scan.is_undone AND NOT EXISTS (
+WHERE scan.is_counted AND NOT EXISTS (
   SELECT FROM door_scans earlier
-  WHERE earlier.ticket_id = scan.ticket_id AND NOT earlier.is_undone
+  WHERE earlier.ticket_id = scan.ticket_id AND earlier.is_counted
     AND (earlier.scanned_at, earlier.id) < (scan.scanned_at, scan.id)
 );

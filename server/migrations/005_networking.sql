@@ -1,5 +1,5 @@
 CREATE TABLE blocks (
-  blocker_id uuid REFERENCES users ON DELETE CASCADE,
+  blocker_id uuid REFERENCES identities,
   blocked_id uuid REFERENCES identities,
   -- A copy, because the blocker may no longer read the profile.
   blocked_name text NOT NULL,
@@ -31,6 +31,7 @@ CREATE TABLE connections (
   user_a uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   user_b uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL,
+  scanned_by uuid NOT NULL,
   removed_by uuid,
   UNIQUE (user_a, user_b),
   CHECK (user_a < user_b)

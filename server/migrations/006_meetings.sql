@@ -29,8 +29,6 @@ CREATE TABLE meetings (
 );
 CREATE INDEX ON meetings (requester_id, invitee_id);
 CREATE INDEX ON meetings (invitee_id);
-CREATE UNIQUE INDEX one_booking_per_sponsor ON meetings (requester_id, sponsor_id)
-WHERE kind = 'sponsor' AND status = 'accepted';
 
 -- One row per participant of each accepted meeting. The key refuses a clash.
 CREATE TABLE busy_slots (

@@ -6,6 +6,7 @@ import {prepareEndpointCalls} from '../support/endpointCalls';
 import {openTestPoll} from '../support/scenarios';
 import {expect, test} from '../support/serverTest';
 import {TestClient} from '../support/testClient';
+import {getEventTime} from '../support/testEvent';
 
 const feedSecret = 'f'.repeat(32);
 
@@ -170,4 +171,14 @@ test('arbitrary socket frames do not disturb other clients', async ({
   expect(await bystander.waitForEvent('poll.opened')).toMatchObject({
     poll: {status: 'open'},
   });
+});
+
+test('a time with an offset that PostgreSQL rejects is converted to UTC', async ({
+  server,
+}) => {
+  const sponsor = await server.createSponsor();
+
+  expect(
+    await sponsor.call('createSlot', {startsAt: '2027-06-11T02:00:00+16:00'}),
+  ).toMatchObject({startsAt: getEventTime('11:00')});
 });

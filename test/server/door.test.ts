@@ -100,3 +100,28 @@ test('a late retry does not bring back an undone admission', async ({
     checkIn: null,
   });
 });
+
+test('an offline admission of a transferred ticket’s old code is flagged and checks nobody in', async ({
+  server,
+}) => {
+  const [ticket, editor] = [
+    await server.createTicket(),
+    await server.createEditor(),
+  ];
+  await editor.call('transferTicket', {
+    id: ticket.id,
+    email: 'new@example.com',
+    name: 'New',
+    company: '',
+  });
+
+  const entry = await editor.call('recordDoorScan', {
+    ...buildScan(ticket, '08:30'),
+    codeHash: hashDoorCode(ticket.qrPayload),
+  });
+
+  expect(entry.checkIn).toBeNull();
+  expect(await editor.listItems('listDoorConflicts')).toMatchObject([
+    {outcome: 'afterTransfer'},
+  ]);
+});

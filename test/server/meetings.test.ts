@@ -308,3 +308,18 @@ test('meeting mail never holds the other person’s address', async ({
   expect(mails).toHaveLength(3);
   expect(JSON.stringify(mails)).not.toContain(requester.email);
 });
+
+test('a demo that has passed does not prevent another booking', async ({
+  server,
+}) => {
+  const [user, sponsor] = [
+    await server.createUser(),
+    await server.createSponsor(),
+  ];
+  await user.call('bookSlot', await createTestSlot(sponsor, '10:00'));
+  server.clock.setNow(getEventTime('10:15'));
+
+  await expect(
+    user.call('bookSlot', await createTestSlot(sponsor, '12:00')),
+  ).resolves.toMatchObject({status: 'accepted'});
+});

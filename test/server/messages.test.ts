@@ -104,3 +104,17 @@ test('turning mail off stops the unread notice', async ({server}) => {
 
   expect(await server.listMails()).toEqual([]);
 });
+
+test('someone who writes and then blocks can still be blocked and reported', async ({
+  server,
+}) => {
+  const [harasser, target] = await server.createUsers(2);
+  await sendText(harasser, target);
+  await harasser.call('blockUser', {userId: target.id});
+
+  await target.call('createReport', {userId: harasser.id, reason: 'Abuse'});
+  await target.call('blockUser', {userId: harasser.id});
+
+  await harasser.call('unblockUser', {userId: target.id});
+  await expect(sendText(harasser, target)).rejects.toThrow('404');
+});

@@ -252,3 +252,17 @@ test('a report keeps only the reported message after its author is deleted', asy
     (await editor.sendRequest('getMedia', {key: reports[0].photoKey})).status,
   ).toBe(200);
 });
+
+test('a block still protects its maker after they sign up again', async ({
+  server,
+}) => {
+  const [blocker, blocked] = await server.createUsers(2);
+  await blocker.call('blockUser', {userId: blocked.id});
+
+  await blocker.call('deleteMe');
+  await (
+    await server.signIn(blocker.email)
+  ).call('updateMe', {inDirectory: true});
+
+  expect(await blocked.listItems('searchPeople', {})).toEqual([]);
+});

@@ -127,7 +127,7 @@ test('of 200 questions with six answered, each author sees the outcome of their 
   for (const [index, author] of authors.entries()) {
     const ownQuestions = (
       await author.listItems('listQuestions', {id: session.id})
-    ).filter(question => question.isMine);
+    ).filter(question => question.authorId);
     const outcomes = countBy(ownQuestions, question =>
       question.isAnswered ? 'answered' : question.status,
     );

@@ -2,6 +2,7 @@ import {limits} from '@foyer/contract';
 import {addMinutes} from 'date-fns';
 import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
+import {mailCodeJob} from '../../server/src/areas/auth/codeMail';
 import {expect, test} from '../support/serverTest';
 import {TestClient} from '../support/testClient';
 
@@ -138,7 +139,7 @@ test('codes and tokens are neither stored nor logged', async ({server}) => {
   await new TestClient(server.url, token).call('getMe');
 
   const secrets = await server.database.queryRows(
-    sql`SELECT code_hash FROM sign_in_codes UNION SELECT token_hash FROM auth_tokens`,
+    sql`SELECT unnest(code_hashes) FROM sign_in_codes UNION SELECT token_hash FROM auth_tokens`,
   );
   const recordedText = JSON.stringify(secrets) + server.logLines.join();
   expect(recordedText).not.toMatch(
@@ -156,4 +157,19 @@ test('signing out invalidates only that token', async ({server}) => {
 
   await expect(phone.call('getMe')).rejects.toThrow('401 unauthenticated');
   await expect(tablet.call('getMe')).resolves.toMatchObject({email});
+});
+
+test('retrying the mail job keeps the code of its previous attempt valid', async ({
+  server,
+}) => {
+  const code = await requestCode(server);
+
+  await mailCodeJob.run(
+    server.context,
+    await server.database.queryOne(
+      sql`SELECT id AS "requestId" FROM sign_in_codes`,
+    ),
+  );
+
+  await expect(verifyCode(server, code)).resolves.toHaveProperty('token');
 });

@@ -150,3 +150,24 @@ test('after a transfer at the desk, the previous holder’s barcode no longer ad
     hashDoorCode('OLD'),
   );
 });
+
+test('editing one’s name does not change which of several tickets is shown', async ({
+  server,
+}) => {
+  const buyer = await server.createUser();
+  await server.createTicket({email: buyer.email, name: 'Colleague'});
+
+  await buyer.call('updateMe', {name: 'Colleague'});
+
+  expect(await buyer.call('getMyTicket')).toMatchObject({id: buyer.ticket.id});
+});
+
+test('a walk-in is refused for an address that already has a ticket', async ({
+  server,
+}) => {
+  const editor = await server.createEditor();
+
+  await expect(
+    editor.call('createWalkIn', {...newHolder, email: editor.email}),
+  ).rejects.toThrow('409 duplicate_ticket');
+});

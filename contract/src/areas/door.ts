@@ -20,12 +20,10 @@ const doorEntrySchema = z
   })
   .meta({id: 'DoorEntry'});
 
-const scanOutcomeSchema = z.enum(['admitted', 'duplicate', 'afterRevocation']);
-
 const doorConflictSchema = z.object({
   id: z.string(),
   name: z.string(),
-  outcome: scanOutcomeSchema.exclude(['admitted']),
+  outcome: z.enum(['duplicate', 'afterRevocation', 'afterTransfer']),
   scannedAt: timeSchema,
   scannedBy: z.string(),
 });
@@ -66,6 +64,8 @@ export const doorEndpoints = {
     request: z.object({
       id: scanIdSchema,
       ticketId: idSchema,
+      /** Absent when the person was found by name. */
+      codeHash: z.hex().length(32).optional(),
       scannedAt: timeSchema,
     }),
     response: doorEntrySchema,

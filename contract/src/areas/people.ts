@@ -53,6 +53,7 @@ const connectionSchema = z
     userA: idSchema,
     userB: idSchema,
     source: z.literal('scan'),
+    scannerId: idSchema,
     createdAt: timeSchema,
     note: z.string(),
     person: personSchema,

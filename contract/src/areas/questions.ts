@@ -24,7 +24,8 @@ export const publicQuestionSchema = z
 
 const questionSchema = publicQuestionSchema
   .extend({
-    isMine: z.boolean(),
+    /** Null unless the caller is the author. */
+    authorId: idSchema.nullable(),
     isUpvoted: z.boolean(),
   })
   .meta({id: 'Question'});

@@ -12,14 +12,18 @@ import {limits} from '../limits';
 
 const userRequestSchema = z.object({userId: idSchema});
 
-/** A block or a suspension. `name` is the person's name when it was imposed. */
-const restrictionSchema = z
+const blockSchema = z
   .object({
-    userId: idSchema,
+    blockerId: idSchema,
+    blockedId: idSchema,
     name: z.string(),
     createdAt: timeSchema,
   })
-  .meta({id: 'Restriction'});
+  .meta({id: 'Block'});
+
+const suspensionSchema = z
+  .object({userId: idSchema, name: z.string(), createdAt: timeSchema})
+  .meta({id: 'Suspension'});
 
 const reportSchema = z
   .object({
@@ -35,7 +39,8 @@ const reportSchema = z
   })
   .meta({id: 'Report'});
 
-export type Restriction = z.infer<typeof restrictionSchema>;
+export type Block = z.infer<typeof blockSchema>;
+export type Suspension = z.infer<typeof suspensionSchema>;
 export type Report = z.infer<typeof reportSchema>;
 
 export const safetyEndpoints = {
@@ -44,7 +49,7 @@ export const safetyEndpoints = {
     path: '/blocks',
     access: 'user',
     summary: 'Lists the people whom the caller has blocked.',
-    response: createListSchema(restrictionSchema),
+    response: createListSchema(blockSchema),
   },
   blockUser: {
     method: 'POST',
@@ -53,7 +58,7 @@ export const safetyEndpoints = {
     summary:
       'Blocks a person silently, both ways, and cancels shared meetings.',
     request: userRequestSchema,
-    response: restrictionSchema,
+    response: blockSchema,
   },
   unblockUser: {
     method: 'DELETE',
@@ -96,7 +101,7 @@ export const safetyEndpoints = {
     path: '/suspensions',
     access: 'editor',
     summary: 'Lists suspended people.',
-    response: createListSchema(restrictionSchema),
+    response: createListSchema(suspensionSchema),
   },
   suspendUser: {
     method: 'POST',
@@ -104,7 +109,7 @@ export const safetyEndpoints = {
     access: 'editor',
     summary: 'Suspends a person from networking and Q&A.',
     request: userRequestSchema,
-    response: restrictionSchema,
+    response: suspensionSchema,
   },
   liftSuspension: {
     method: 'DELETE',

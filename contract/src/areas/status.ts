@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {EndpointTable} from '../endpoint';
 
 const overviewSchema = z.object({
-  pendingQuestionCount: z.number(),
+  pendingQuestionCountsByStageId: z.record(z.string(), z.number()),
   openReportCount: z.number(),
   ticketCount: z.number(),
   checkedInCount: z.number(),

@@ -6,10 +6,10 @@ import {requireFound} from '../../platform/errors';
 import {hashText} from '../../platform/secrets';
 import {TICKETS_LOCK} from '../tickets/lock';
 
-/** The ticket that the app shows to `users`: a live one, by preference in their own name. */
+/** The ticket that the app shows to `users`: a live one, and always the same while that stays live. */
 export const ownTicketIdSql = sql`(
   SELECT id FROM tickets WHERE tickets.email = users.email
-  ORDER BY revoked_at IS NULL DESC, tickets.name = users.name DESC, id LIMIT 1)`;
+  ORDER BY revoked_at IS NULL DESC, id = first_ticket_id DESC, id LIMIT 1)`;
 
 export async function getUser(
   database: Queryable,
@@ -44,20 +44,19 @@ export async function ensureUser(
   now: Date,
 ): Promise<string> {
   await transaction.acquireSharedLock(TICKETS_LOCK);
-  const ticket = await transaction.queryFirst<{
-    name: string;
-    title: string;
-    company: string;
-  }>(sql`
-    SELECT name, title, company FROM tickets
-    WHERE email = ${email} AND revoked_at IS NULL ORDER BY name = '', revision LIMIT 1`);
-  const {name, title, company} = requireFound(ticket, 'no_ticket');
+  const ticket = requireFound(
+    await transaction.queryFirst<{id: string}>(sql`
+      SELECT id FROM tickets WHERE email = ${email} AND revoked_at IS NULL ORDER BY name = '', revision LIMIT 1`),
+    'no_ticket',
+  );
   const {id} = await transaction.queryOne<{id: string}>(sql`
     INSERT INTO identities (email_hash) VALUES (${hashText(email)})
     ON CONFLICT (email_hash) DO UPDATE SET email_hash = excluded.email_hash RETURNING id`);
   await transaction.execute(sql`
-    INSERT INTO users (id, email, name, title, company, created_at)
-    VALUES (${id}, ${email}, ${name}, ${title}, ${company}, ${now}) ON CONFLICT DO NOTHING`);
+    INSERT INTO users (id, email, first_ticket_id, name, title, company, created_at, quiz_score, quiz_finished_at)
+    SELECT ${id}, email, id, name, title, company, ${now}, earlier_attempts.*
+    FROM tickets, (SELECT sum(score), max(finished_at) FROM quiz_attempts WHERE user_id = ${id}) earlier_attempts
+    WHERE id = ${ticket.id} ON CONFLICT DO NOTHING`);
   return id;
 }
 

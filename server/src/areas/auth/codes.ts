@@ -83,9 +83,10 @@ export async function issueCode(
     limits.codeLength,
     '0',
   );
+  // A previous attempt that timed out may still have been delivered, so its code stays valid.
   await transaction.execute(sql`
     UPDATE sign_in_codes
-    SET code_hash = ${hashCode(email, code)}, sent_at = ${now}, has_ticket = ${hasTicket}
+    SET code_hashes = ${hashCode(email, code)}::text || code_hashes[1:2], sent_at = ${now}, has_ticket = ${hasTicket}
     WHERE id = ${requestId}`);
   return {email, code, hasTicket};
 }
@@ -108,8 +109,8 @@ export async function consumeCode(
     );
   }
   const isCorrect = await transaction.hasRows(sql`
-    UPDATE sign_in_codes SET code_hash = NULL
-    WHERE email = ${email} AND code_hash = ${hashCode(email, code)} AND sent_at > ${getLifetimeStart(now)}
+    UPDATE sign_in_codes SET code_hashes = '{}'
+    WHERE email = ${email} AND ${hashCode(email, code)} = ANY(code_hashes) AND sent_at > ${getLifetimeStart(now)}
     RETURNING id`);
   if (!isCorrect) {
     await transaction.execute(

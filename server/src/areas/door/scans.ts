@@ -38,6 +38,17 @@ async function queryDoorEntries(
   }));
 }
 
+async function getDoorEntry(
+  database: Queryable,
+  ticketId: string,
+): Promise<DoorEntry> {
+  const [entry] = await queryDoorEntries(
+    database,
+    sql`tickets.id = ${ticketId}`,
+  );
+  return requireFound(entry);
+}
+
 export function listDoorEntriesAfter(
   database: Queryable,
   revision: number,
@@ -64,11 +75,7 @@ async function publishCheckInChange(
     {userIds: holders.map(holder => holder.userId)},
     'Account',
   );
-  const [entry] = await queryDoorEntries(
-    transaction,
-    sql`tickets.id = ${ticketId}`,
-  );
-  return requireFound(entry);
+  return getDoorEntry(transaction, ticketId);
 }
 
 /** The lane has already admitted the person, so the scan is recorded whatever the ticket's state. */
@@ -80,9 +87,13 @@ export async function recordScan(
 ): Promise<DoorEntry> {
   const scannedAt = min([scan.scannedAt, now]);
   await transaction.acquireLock(TICKETS_LOCK);
+  const {codeHashes} = await getDoorEntry(transaction, scan.ticketId);
+  const isOutdatedCode =
+    scan.codeHash !== undefined && !codeHashes.includes(scan.codeHash);
   await transaction.execute(sql`
-    INSERT INTO door_scans (id, ticket_id, scanned_at, scanned_by, is_after_revocation)
-    SELECT ${scan.id}, id, ${scannedAt}, ${editorId}, coalesce(revoked_at <= ${scannedAt}, false)
+    INSERT INTO door_scans (id, ticket_id, scanned_at, scanned_by, conflict)
+    SELECT ${scan.id}, id, ${scannedAt}, ${editorId}, 
+      CASE WHEN ${isOutdatedCode} THEN 'afterTransfer' WHEN revoked_at <= ${scannedAt} THEN 'afterRevocation' END
     FROM tickets WHERE id = ${scan.ticketId}
     ON CONFLICT DO NOTHING`);
   return publishCheckInChange(transaction, scan.ticketId);
@@ -101,9 +112,9 @@ export async function undoScan(
 export function listConflicts(database: Queryable): Promise<DoorConflict[]> {
   return database.queryRows(sql`
     SELECT door_scans.id, ${holderNameSql} AS name, scanned_at AS "scannedAt", ${scannerNameSql} AS "scannedBy",
-      CASE WHEN is_after_revocation THEN 'afterRevocation' ELSE 'duplicate' END AS outcome
+      coalesce(conflict, 'duplicate') AS outcome
     FROM door_scans JOIN tickets ON tickets.id = ticket_id
     LEFT JOIN (SELECT id AS check_in_id FROM check_ins) first_scans ON check_in_id = door_scans.id
-    WHERE NOT is_undone AND (is_after_revocation OR check_in_id IS NULL)
+    WHERE NOT is_undone AND (conflict IS NOT NULL OR check_in_id IS NULL)
     ORDER BY scanned_at DESC`);
 }

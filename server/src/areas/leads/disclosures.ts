@@ -23,6 +23,8 @@ export async function setConsent(
   {sponsorId, consent}: InputOf<'setConsent'>,
   now: Date,
 ): Promise<Disclosure> {
+  const wasEmailShared = await transaction.hasRows(sql`
+    SELECT FROM leads WHERE sponsor_id = ${sponsorId} AND user_id = ${userId} AND consent = 'email'`);
   const {leadId, ...disclosure} = requireFound(
     await transaction.queryFirst<Disclosure & {leadId: string}>(sql`
       UPDATE leads
@@ -30,7 +32,7 @@ export async function setConsent(
       FROM sponsors WHERE sponsors.id = sponsor_id AND sponsor_id = ${sponsorId} AND user_id = ${userId}
       RETURNING leads.id AS "leadId", ${disclosureColumnsSql}`),
   );
-  if (consent !== 'email') {
+  if (wasEmailShared || consent === 'withdrawn') {
     await eraseStoredResponses(transaction, [leadId]);
   }
   transaction.publishChange({sponsorId}, 'Leads', 'Meetings');

@@ -49,7 +49,7 @@ export async function listMeetings(
       EXISTS (
         SELECT FROM leads JOIN users viewer USING (sponsor_id)
         WHERE viewer.id = ${viewerId} AND leads.sponsor_id = meetings.sponsor_id
-          AND user_id = person.id AND consent IS DISTINCT FROM 'withdrawn'
+          AND user_id = person.id AND NOT person.is_revoked AND consent IS DISTINCT FROM 'withdrawn'
       ) AS "isPersonLead"
     FROM meetings
     JOIN users person ON person.id = CASE WHEN requester_id = ${viewerId} THEN invitee_id ELSE requester_id END

@@ -30,8 +30,7 @@ export async function requestMeeting(
   request: InputOf<'requestMeeting'>,
   now: Date,
 ): Promise<Meeting> {
-  const {inviteeId, place, note} = request;
-  const startsAt = new Date(request.startsAt).toISOString();
+  const {inviteeId, startsAt, place, note} = request;
   await lockUsers(transaction, [requesterId, inviteeId]);
   await assertInvitable(transaction, requesterId, inviteeId, now);
   await assertFutureSlot(transaction, startsAt, now);

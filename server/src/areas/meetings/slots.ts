@@ -18,11 +18,7 @@ export async function assertFutureSlot(
   startsAt: string,
   now: Date,
 ): Promise<void> {
-  if (
-    !(await listFutureSlotTimes(database, now)).includes(
-      new Date(startsAt).toISOString(),
-    )
-  ) {
+  if (!(await listFutureSlotTimes(database, now)).includes(startsAt)) {
     throw new ApiError('invalid_slot');
   }
 }

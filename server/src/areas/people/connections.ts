@@ -2,7 +2,6 @@ import type {Connection, InputOf, ResponseOf} from '@foyer/contract';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database';
 import {ApiError, requireFound} from '../../platform/errors';
-import {getUser} from '../account/users';
 import {resolveScannedUserId} from '../tickets/tickets';
 import {buildReachableSql, personJsonSql} from './visibility';
 
@@ -12,7 +11,7 @@ export function listConnections(
   condition: Sql = sql`true`,
 ): Promise<Connection[]> {
   return database.queryRows(sql`
-    SELECT connections.id, user_a AS "userA", user_b AS "userB", 'scan' AS source,
+    SELECT connections.id, user_a AS "userA", user_b AS "userB", 'scan' AS source, scanned_by AS "scannerId",
       connections.created_at AS "createdAt", coalesce(note, '') AS note, ${personJsonSql} AS person
     FROM connections
     JOIN users person ON person.id = CASE WHEN user_a = ${userId} THEN user_b ELSE user_a END
@@ -54,16 +53,12 @@ export async function connectByScan(
   }
   const [userA, userB] = [scannerId, scannedId].sort();
   const isNew = await transaction.hasRows(sql`
-    INSERT INTO connections (user_a, user_b, created_at) VALUES (${userA}, ${userB}, ${now})
-    ON CONFLICT (user_a, user_b) DO UPDATE SET removed_by = NULL, created_at = excluded.created_at
+    INSERT INTO connections (user_a, user_b, scanned_by, created_at) VALUES (${userA}, ${userB}, ${scannerId}, ${now})
+    ON CONFLICT (user_a, user_b) DO UPDATE
+    SET removed_by = NULL, scanned_by = excluded.scanned_by, created_at = excluded.created_at
     WHERE connections.removed_by = ${scannerId}
     RETURNING id`);
   if (isNew) {
-    const {name} = await getUser(transaction, scannerId);
-    transaction.publishEvent(
-      {userIds: [scannedId]},
-      {type: 'connection.new', userId: scannerId, name},
-    );
     transaction.publishChange({userIds: [scannerId, scannedId]}, 'Connections');
   }
   const [connection] = await listConnections(

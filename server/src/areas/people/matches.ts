@@ -1,5 +1,5 @@
 import {limits, type Match} from '@foyer/contract';
-import {chunk} from 'es-toolkit';
+import {chunk, Semaphore} from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type {Database, Transaction} from '../../platform/database';
 import {enqueueJob, type Job} from '../../platform/jobs';
@@ -14,17 +14,20 @@ type MatchRow = Omit<Match, 'reasons'> & {
   sharedIndustry: string | null;
 };
 
-function recomputeMatches(database: Database, userId: string): Promise<void> {
-  return database.runTransaction(async transaction => {
-    // The revision is read before the profiles, so a concurrent save leaves this list stale.
-    // The row lock also serialises recomputations for one user.
-    await transaction.execute(sql`
+// During onboarding most lists are stale, and recomputing them must not occupy the whole pool.
+const recomputationSemaphore = new Semaphore(2);
+
+async function replaceMatches(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  // The revision is read before the profiles, so a concurrent save leaves this list stale.
+  // The row lock also serialises recomputations for one user.
+  await transaction.execute(sql`
       INSERT INTO match_lists (user_id, revision) SELECT id, revision FROM users, profile_revision WHERE id = ${userId}
       ON CONFLICT (user_id) DO UPDATE SET revision = excluded.revision`);
-    await transaction.execute(
-      sql`DELETE FROM matches WHERE user_id = ${userId}`,
-    );
-    await transaction.execute(sql`
+  await transaction.execute(sql`DELETE FROM matches WHERE user_id = ${userId}`);
+  await transaction.execute(sql`
       INSERT INTO matches (user_id, other_id, score)
       SELECT viewer.id, person.id,
         (SELECT count(*) FROM unnest(person.interest_keys) key WHERE key = ANY(viewer.interest_keys))::float
@@ -35,7 +38,16 @@ function recomputeMatches(database: Database, userId: string): Promise<void> {
       WHERE viewer.id = ${userId} AND ${buildListedSql(userId)}
         AND (person.interest_keys && viewer.interest_keys OR person.industry_key = viewer.industry_key)
       ORDER BY score DESC, person.id LIMIT ${limits.matchCount}`);
-  });
+}
+
+async function recomputeMatches(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await recomputationSemaphore.acquire();
+  await database
+    .runTransaction(transaction => replaceMatches(transaction, userId))
+    .finally(() => recomputationSemaphore.release());
 }
 
 export const recomputeMatchesJob: Job<{userIds: string[]}> = {

@@ -51,6 +51,14 @@ export function buildVisibleSql(viewer: Viewer, now: Date): Sql {
         AND (shared.status = 'accepted' OR (shared.status = 'requested' AND shared.starts_at > ${now})))))`;
 }
 
+/** `viewer` may block or report `person`. Someone who writes and then blocks must not escape either. */
+export function buildReportableSql(viewer: Viewer, now: Date): Sql {
+  return sql`(person.id <> ${viewer} AND (
+    ${buildVisibleSql(viewer, now)}
+    OR EXISTS (SELECT FROM conversations WHERE user_id = ${viewer} AND other_id = person.id)
+    OR EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewer} AND blocked_id = person.id)))`;
+}
+
 /** The row of `connections` is the live connection between `viewer` and `person`. */
 export function buildConnectedSql(viewer: Viewer): Sql {
   return sql`(user_a = least(${viewer}, person.id) AND user_b = greatest(${viewer}, person.id) AND removed_by IS NULL)`;

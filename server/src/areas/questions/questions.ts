@@ -12,7 +12,7 @@ export const publicQuestionColumnsSql = sql`
 
 function buildQuestionQuery(viewerId: string, condition: Sql): Sql {
   return sql`
-    SELECT ${publicQuestionColumnsSql}, coalesce(author_id = ${viewerId}, false) AS "isMine",
+    SELECT ${publicQuestionColumnsSql}, CASE WHEN author_id = ${viewerId} THEN author_id END AS "authorId",
       EXISTS (SELECT FROM upvotes WHERE question_id = questions.id AND user_id = ${viewerId}) AS "isUpvoted"
     FROM questions WHERE ${condition} AND (status = 'approved' OR author_id = ${viewerId})
     ORDER BY upvotes DESC, created_at`;

@@ -1,12 +1,13 @@
-import type {Restriction} from '@foyer/contract';
+import type {Block} from '@foyer/contract';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database';
+import {requireFound} from '../../platform/errors';
 import {lockUsers} from '../account/users';
 import {cancelMeetingsWhere} from '../meetings/transitions';
-import {getVisiblePeer} from '../people/visibility';
+import {buildReportableSql, buildVisibleSql} from '../people/visibility';
 import {publishVisibilityChange} from '../people/withdrawal';
 
-const blockColumnsSql = sql`blocked_id AS "userId", blocked_name AS name, created_at AS "createdAt"`;
+const blockColumnsSql = sql`blocker_id AS "blockerId", blocked_id AS "blockedId", blocked_name AS name, created_at AS "createdAt"`;
 
 function publishBlockChange(
   transaction: Transaction,
@@ -22,7 +23,7 @@ function publishBlockChange(
 export function listBlocks(
   database: Queryable,
   blockerId: string,
-): Promise<Restriction[]> {
+): Promise<Block[]> {
   return database.queryRows(
     sql`SELECT ${blockColumnsSql} FROM blocks WHERE blocker_id = ${blockerId} ORDER BY created_at DESC`,
   );
@@ -33,16 +34,20 @@ export async function blockUser(
   blockerId: string,
   blockedId: string,
   now: Date,
-): Promise<Restriction> {
+): Promise<Block> {
   const userIds = [blockerId, blockedId];
   await lockUsers(transaction, userIds);
   const existingBlock = (await listBlocks(transaction, blockerId)).find(
-    block => block.userId === blockedId,
+    block => block.blockedId === blockedId,
   );
   if (existingBlock) {
     return existingBlock;
   }
-  const {name} = await getVisiblePeer(transaction, blockerId, blockedId, now);
+  const {name} = requireFound(
+    await transaction.queryFirst<{name: string}>(sql`
+      SELECT CASE WHEN ${buildVisibleSql(blockerId, now)} THEN name ELSE 'Attendee' END AS name
+      FROM users person WHERE id = ${blockedId} AND ${buildReportableSql(blockerId, now)}`),
+  );
   await cancelMeetingsWhere(
     transaction,
     sql`requester_id = ANY(${userIds}) AND invitee_id = ANY(${userIds})`,

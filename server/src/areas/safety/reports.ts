@@ -1,9 +1,9 @@
-import {limits, type InputOf, type Report} from '@foyer/contract';
+import {type InputOf, limits, type Report} from '@foyer/contract';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database';
 import {ApiError, requireFound} from '../../platform/errors';
 import {lockUsers} from '../account/users';
-import {buildVisibleSql} from '../people/visibility';
+import {buildReportableSql} from '../people/visibility';
 
 type ReportedContent = {name: string; content: string; photoKey: string | null};
 
@@ -23,9 +23,7 @@ function findReportedContent(
     SELECT name, photo_key AS "photoKey",
       array_to_string(array_remove(ARRAY[title, company, bio] || interests, ''), chr(10)) AS content
     FROM users person
-    WHERE id = ${userId} AND (
-      ${buildVisibleSql(reporterId, now)}
-      OR EXISTS (SELECT FROM blocks WHERE blocker_id = ${reporterId} AND blocked_id = person.id))`);
+    WHERE id = ${userId} AND ${buildReportableSql(reporterId, now)}`);
 }
 
 /** Stores a copy of the content, so that editing it or deleting the account does not remove the evidence. */

@@ -1,4 +1,4 @@
-import type {Restriction} from '@foyer/contract';
+import type {Suspension} from '@foyer/contract';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database';
 import {lockUsers} from '../account/users';
@@ -18,7 +18,7 @@ function publishSuspensionChange(
   transaction.publishChange('editors', 'Reports');
 }
 
-export function listSuspensions(database: Queryable): Promise<Restriction[]> {
+export function listSuspensions(database: Queryable): Promise<Suspension[]> {
   return database.queryRows(buildSuspensionQuery(sql`true`));
 }
 
@@ -26,7 +26,7 @@ export async function suspendUser(
   transaction: Transaction,
   userId: string,
   now: Date,
-): Promise<Restriction> {
+): Promise<Suspension> {
   await lockUsers(transaction, [userId]);
   await transaction.execute(
     sql`INSERT INTO suspensions (user_id, created_at) VALUES (${userId}, ${now}) ON CONFLICT DO NOTHING`,

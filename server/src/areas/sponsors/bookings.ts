@@ -1,4 +1,6 @@
+import {limits} from '@foyer/contract';
 import type {Meeting} from '@foyer/contract';
+import {subMinutes} from 'date-fns';
 import sql from 'sql-template-tag';
 import type {Transaction} from '../../platform/database';
 import {ApiError, requireFound} from '../../platform/errors';
@@ -35,14 +37,21 @@ export async function bookSlot(
   }
   await lockUsers(transaction, [userId, representativeId]);
 
-  const [ownBooking] = await listMeetings(
+  const [liveBooking] = await listMeetings(
     transaction,
     userId,
     now,
-    sql`kind = 'sponsor' AND status = 'accepted' AND invitee_id = ${representativeId} AND starts_at = ${startsAt}`,
+    sql`meetings.sponsor_id = ${sponsorId} AND requester_id = ${userId} AND status = 'accepted'
+      AND starts_at > ${subMinutes(now, limits.slotMinutes)}`,
   );
-  if (ownBooking) {
-    return ownBooking;
+  if (
+    liveBooking?.inviteeId === representativeId &&
+    liveBooking.startsAt === startsAt
+  ) {
+    return liveBooking;
+  }
+  if (liveBooking) {
+    throw new ApiError('already_booked');
   }
   const [slot] = await querySlots(
     transaction,

@@ -13,7 +13,10 @@ export function createStatusArea(): Area {
       defineRoute('getOverview', ({database}) =>
         database.queryOne<Overview>(sql`
           SELECT
-            (SELECT count(*) FROM questions WHERE status = 'pending') AS "pendingQuestionCount",
+            (SELECT coalesce(json_object_agg(stage_id, count), '{}') FROM (
+              SELECT stage_id, count(*) FROM questions JOIN sessions ON sessions.id = session_id
+              WHERE status = 'pending' GROUP BY stage_id) counts
+            ) AS "pendingQuestionCountsByStageId",
             (SELECT count(*) FROM reports) AS "openReportCount",
             (SELECT count(*) FROM tickets WHERE revoked_at IS NULL) AS "ticketCount",
             (SELECT count(*) FROM check_ins) AS "checkedInCount"`),

@@ -2,7 +2,7 @@ import {splitSearchTerms} from '@foyer/contract';
 import {limits, type DeskTicket, type HolderFields} from '@foyer/contract';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database';
-import {requireFound} from '../../platform/errors';
+import {ApiError, requireFound} from '../../platform/errors';
 
 import {
   assignHolder,
@@ -53,11 +53,18 @@ async function saveTicket(
   return transaction.queryOne(buildDeskQuery(sql`id = ${ticket.id}`));
 }
 
-export function createWalkIn(
+export async function createWalkIn(
   transaction: Transaction,
   holder: HolderFields,
   now: Date,
 ): Promise<DeskTicket> {
+  const liveTickets = await loadTicketsForUpdate(
+    transaction,
+    sql`email = ${holder.email} AND revoked_at IS NULL`,
+  );
+  if (liveTickets.length > 0) {
+    throw new ApiError('duplicate_ticket');
+  }
   return saveTicket(
     transaction,
     buildTicket({...holder, source: 'desk', type: 'Walk-in'}),

@@ -83,8 +83,9 @@ function mergeHolder(ticket: TicketRecord, incoming: SourceTicket): Merge {
       ],
     };
   }
-  const barcode = incoming.barcode ?? ticket.barcode;
-  return {ticket: {...assignHolder(ticket, incoming), barcode}, conflicts: []};
+  const assignedTicket = assignHolder(ticket, incoming);
+  const barcode = incoming.barcode ?? assignedTicket.barcode;
+  return {ticket: {...assignedTicket, barcode}, conflicts: []};
 }
 
 /** Applies `incoming` except where staff changed the ticket. */

@@ -16,7 +16,7 @@ const CONNECTION_FAILURE =
 /** The refusal for each rule that the schema enforces. */
 const constraintErrors: Record<string, ApiError> = {
   one_meeting_per_slot: new ApiError('clash'),
-  one_booking_per_sponsor: new ApiError('already_booked'),
+
   session_has_duration: new ApiError(
     'invalid_request',
     'A session must end after it starts.',
