@@ -63,7 +63,6 @@ export class SimulatedPhone {
       'storage',
       ({key}) => key === this.stateKey && this.notifyListeners(),
     );
-    this.updateState({});
   }
 
   getState(): PhoneState {
@@ -75,7 +74,7 @@ export class SimulatedPhone {
 
   updateState(changes: Partial<PhoneState>): void {
     const state = {...this.getState(), ...changes};
-    document.cookie = `network-${this.id}=${state.network}`;
+
     localStorage.setItem(this.stateKey, JSON.stringify(state));
     this.notifyListeners();
   }

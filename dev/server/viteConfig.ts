@@ -1,13 +1,10 @@
 import path from 'node:path';
-import {limits} from '@foyer/contract';
+
 import react from '@vitejs/plugin-react';
 import type {Express} from 'express';
 import type {Connect, InlineConfig, ProxyOptions} from 'vite';
 
 type Options = {apiUrl: string; port: number; panelApi: Express};
-
-// Each phone calls /api/<its id>/…, so that its network can fail on its own.
-const API_PREFIX = /^\/api\/(\w+)/;
 
 // The React Native libraries ship their own browser files, and JSX in .js files.
 const extensions = [
@@ -47,28 +44,6 @@ export const browserBuildConfig: InlineConfig = {
   },
 };
 
-/** Applies the network mode that the phone stand-in records in a cookie. */
-const simulateNetwork: Connect.NextHandleFunction = (
-  request,
-  response,
-  next,
-) => {
-  const phoneId = request.url?.match(API_PREFIX)?.[1];
-  const mode =
-    phoneId && request.headers.cookie?.match(`network-${phoneId}=(\\w+)`)?.[1];
-  if (mode === 'offline') {
-    response.destroy();
-  } else if (mode === 'portal') {
-    response
-      .writeHead(401, {'content-type': 'text/html'})
-      .end('<h1>Sign in to the venue Wi-Fi</h1>');
-  } else if (mode === 'hanging') {
-    setTimeout(() => response.destroy(), limits.requestTimeoutMs).unref();
-  } else {
-    next();
-  }
-};
-
 export function createViteConfig({
   apiUrl,
   port,
@@ -77,7 +52,7 @@ export function createViteConfig({
   const apiProxy: ProxyOptions = {
     target: apiUrl,
     ws: true,
-    rewrite: url => url.replace(API_PREFIX, ''),
+    rewrite: url => url.replace('/api', ''),
     // A browser cannot set headers on a socket, so the stand-in sends its token as the subprotocol.
     configure: proxy =>
       proxy.on('proxyReqWs', (upstream, request) =>
@@ -90,7 +65,7 @@ export function createViteConfig({
   const serverOptions = {host: '127.0.0.1', port, proxy: {'/api/': apiProxy}};
 
   function mountMiddleware({middlewares}: {middlewares: Connect.Server}): void {
-    middlewares.use('/panel-api', panelApi).use(simulateNetwork);
+    middlewares.use('/panel-api', panelApi);
   }
 
   return {

@@ -60,8 +60,12 @@ export function defineQuery<Name extends EndpointName>(
   };
 }
 
-// The last write, if its outcome is unknown. When the user repeats it, reusing the key applies it only once.
-let unconfirmedWrite: {fingerprint: string; idempotencyKey: string} | undefined;
+// Writes whose outcome is unknown. When the user repeats one, reusing its key applies it only once.
+let unconfirmedWrites: {
+  fingerprint: string;
+  idempotencyKey: string;
+  tags: ResourceName[];
+}[] = [];
 
 export function defineMutation<Name extends EndpointName>(
   name: Name,
@@ -74,15 +78,20 @@ export function defineMutation<Name extends EndpointName>(
     async queryFn(request, api) {
       const fingerprint = JSON.stringify([name, request]);
       const idempotencyKey =
-        unconfirmedWrite?.fingerprint === fingerprint
-          ? unconfirmedWrite.idempotencyKey
-          : nanoid();
+        unconfirmedWrites.find(write => write.fingerprint === fingerprint)
+          ?.idempotencyKey ?? nanoid();
+      // After a different write to the same data, such as an undo, a repeat is a new action.
+      unconfirmedWrites = unconfirmedWrites.filter(
+        write =>
+          write.fingerprint !== fingerprint &&
+          !write.tags.some(tag => tags.includes(tag)),
+      );
       const result = await getHttp(api).sendRequest(name, request, {
         idempotencyKey,
       });
-      unconfirmedWrite = result.error?.isTransient
-        ? {fingerprint, idempotencyKey}
-        : undefined;
+      if (result.error?.isTransient) {
+        unconfirmedWrites.push({fingerprint, idempotencyKey, tags});
+      }
       return result;
     },
     // Invalidating while offline would discard cached data that cannot be refetched.

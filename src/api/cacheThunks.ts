@@ -4,7 +4,8 @@ import {
   endpoints,
   type ResourceName,
 } from '@foyer/contract';
-import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import type {ThunkAction, UnknownAction, Middleware} from '@reduxjs/toolkit';
+import {isRejectedWithValue} from '@reduxjs/toolkit';
 import type {QueryCacheKey} from '@reduxjs/toolkit/query';
 import {baseApi} from './baseApi';
 import {isRefusal} from './failure';
@@ -55,7 +56,7 @@ export function refetchActiveQueries(): ApiThunk<Promise<unknown>> {
 /** Dispatch after patching the cache: a response already in flight would overwrite the patch with older data. */
 export function refetchIfInFlight(
   name: EndpointName,
-  tag: ResourceName | {type: ResourceName; id: string},
+  tag: ResourceName,
 ): ApiThunk<void> {
   return (dispatch, getState) => {
     if (
@@ -82,3 +83,25 @@ export function removeCachedQueries(access: Access): ApiThunk<void> {
     }
   };
 }
+
+/** Otherwise the data of a refused query, such as a blocked profile, would reappear with the next network failure. */
+export const clearRefusedData: Middleware =
+  ({dispatch}) =>
+  next =>
+  action => {
+    const result = next(action);
+    if (isRejectedWithValue(action) && isRefusal(action.payload)) {
+      const {queryCacheKey} = action.meta.arg as {
+        queryCacheKey?: QueryCacheKey;
+      };
+      if (queryCacheKey) {
+        dispatch(
+          baseApi.internalActions.queryResultPatched({
+            queryCacheKey,
+            patches: [{op: 'replace', path: [], value: undefined}],
+          }),
+        );
+      }
+    }
+    return result;
+  };

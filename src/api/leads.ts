@@ -3,7 +3,7 @@ import {baseApi, defineMutation, defineQuery} from './baseApi';
 export const leadsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listLeads: build.query(defineQuery('listLeads', 'Leads')),
-    updateLead: build.mutation(defineMutation('updateLead', 'Leads')),
+
     exportLeads: build.mutation(defineMutation('exportLeads')),
     listDisclosures: build.query(defineQuery('listDisclosures', 'Disclosures')),
     setConsent: build.mutation(defineMutation('setConsent', 'Disclosures')),
@@ -12,7 +12,7 @@ export const leadsApi = baseApi.injectEndpoints({
 
 export const {
   useListLeadsQuery,
-  useUpdateLeadMutation,
+
   useExportLeadsMutation,
   useSetConsentMutation,
 } = leadsApi;

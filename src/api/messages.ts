@@ -23,10 +23,7 @@ export const messagesApi = baseApi.injectEndpoints({
       defineQuery('listConversations', 'Conversations'),
     ),
     listMessages: build.query({
-      ...defineQuery('listMessages'),
-      providesTags: (_page, _error, {userId}) => [
-        {type: 'Messages', id: userId},
-      ],
+      ...defineQuery('listMessages', 'Messages'),
       merge: mergeNewestPage,
     }),
     loadOlderMessages: build.mutation({

@@ -12,6 +12,7 @@ export const ticketsApi = baseApi.injectEndpoints({
     transferTicket: build.mutation(defineMutation('transferTicket', 'Tickets')),
     revokeTicket: build.mutation(defineMutation('revokeTicket', 'Tickets')),
     restoreTicket: build.mutation(defineMutation('restoreTicket', 'Tickets')),
+    recordDoorScan: build.mutation(defineMutation('recordDoorScan', 'Tickets')),
     listDoorConflicts: build.query(defineQuery('listDoorConflicts', 'Tickets')),
   }),
 });
@@ -23,6 +24,7 @@ export const {
   useTransferTicketMutation,
   useRevokeTicketMutation,
   useRestoreTicketMutation,
+  useRecordDoorScanMutation,
   useListDoorConflictsQuery,
 } = ticketsApi;
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {palette, radii, spacing} from '../constants/theme';
 import {AppText} from './AppText';
 import {Column, Fill} from './layout';
-import type {Option} from './Segments';
+import type {Option} from './TabList';
 import {Touchable} from './Touchable';
 
 type Props<Value> = {

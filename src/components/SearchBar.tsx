@@ -14,9 +14,19 @@ import {
 import {IconButton} from './IconButton';
 import {Row} from './layout';
 
-type Props = {label: string; value: string; onChange: (value: string) => void};
+type Props = {
+  label: string;
+  value: string;
+  autoFocus?: boolean;
+  onChange: (value: string) => void;
+};
 
-export function SearchBar({label, value, onChange}: Props): ReactElement {
+export function SearchBar({
+  label,
+  value,
+  autoFocus,
+  onChange,
+}: Props): ReactElement {
   return (
     <Row gap="small" style={styles.bar}>
       <View aria-hidden>
@@ -24,6 +34,7 @@ export function SearchBar({label, value, onChange}: Props): ReactElement {
       </View>
       <TextInput
         role="searchbox"
+        autoFocus={autoFocus}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.secondary}

@@ -1,48 +1,16 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {palette, radii, spacing} from '../constants/theme';
-import {AppText} from './AppText';
-import {Touchable} from './Touchable';
+import {type SelectionProps, TabList} from './TabList';
 
-export type Option<Value> = {value: Value; label: string};
-
-export type SelectionProps<Value> = {
-  options: Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-};
-
-export function Segments<Value extends string>({
-  options,
-  value,
-  onChange,
-}: SelectionProps<Value>): ReactElement {
-  return (
-    <View role="tablist" style={styles.tray}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.cell, isSelected && styles.selectedCell]}>
-            <AppText
-              variant="label"
-              color={isSelected ? 'heading' : 'secondary'}
-              align="center">
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
+export function Segments<Value extends string>(
+  props: SelectionProps<Value>,
+): ReactElement {
+  return <TabList {...props} styles={styles} selectedColor="heading" />;
 }
 
 const styles = StyleSheet.create({
-  tray: {
+  list: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     padding: spacing.tiny,
@@ -51,11 +19,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: palette.surface,
   },
-  cell: {
+  tab: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.small,
     borderRadius: radii.button,
   },
-  selectedCell: {backgroundColor: palette.brand},
+  selectedTab: {backgroundColor: palette.brand},
 });

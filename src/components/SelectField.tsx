@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {DisclosureField} from './DisclosureField';
 import {RadioCards} from './RadioCards';
-import type {SelectionProps} from './Segments';
 import {Sheet} from './Sheet';
+import type {SelectionProps} from './TabList';
 
 type Props<Value> = SelectionProps<Value> & {label: string};
 

@@ -4,7 +4,7 @@ import {AppText} from './AppText';
 import {ChoiceChip} from './ChoiceChip';
 import {Column, Columns} from './layout';
 
-type Slot = {startsAt: string; isAvailable: boolean};
+export type Slot = {startsAt: string; isAvailable: boolean};
 
 type Props = {
   slots: Slot[];

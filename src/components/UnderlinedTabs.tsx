@@ -1,41 +1,18 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {palette, spacing} from '../constants/theme';
-import {AppText} from './AppText';
-import type {SelectionProps} from './Segments';
-import {Touchable} from './Touchable';
+import {type SelectionProps, TabList} from './TabList';
 
-export function UnderlinedTabs<Value extends string>({
-  options,
-  value,
-  onChange,
-}: SelectionProps<Value>): ReactElement {
+export function UnderlinedTabs<Value extends string>(
+  props: SelectionProps<Value>,
+): ReactElement {
   return (
     <View style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled">
-        <View role="tablist" style={styles.tabs}>
-          {options.map(option => {
-            const isSelected = option.value === value;
-            return (
-              <Touchable
-                key={option.value}
-                role="tab"
-                aria-selected={isSelected}
-                onPress={() => onChange(option.value)}
-                style={[styles.tab, isSelected && styles.selectedTab]}>
-                <AppText
-                  variant="label"
-                  color={isSelected ? 'brandText' : 'secondary'}
-                  align="center">
-                  {option.label}
-                </AppText>
-              </Touchable>
-            );
-          })}
-        </View>
+        <TabList {...props} styles={styles} selectedColor="brandText" />
       </ScrollView>
     </View>
   );
@@ -43,7 +20,7 @@ export function UnderlinedTabs<Value extends string>({
 
 const styles = StyleSheet.create({
   bar: {borderBottomWidth: 1, borderBottomColor: palette.cardBorder},
-  tabs: {flexDirection: 'row', paddingHorizontal: spacing.small},
+  list: {flexDirection: 'row', paddingHorizontal: spacing.small},
   tab: {
     justifyContent: 'center',
     paddingHorizontal: spacing.gap,

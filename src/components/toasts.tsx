@@ -40,7 +40,9 @@ function ToastCard({
         style={[styles.accent, {backgroundColor: palette[tones[tone].text]}]}
       />
       <Fill>
-        <AppText variant="label">{text}</AppText>
+        <AppText variant="label" numberOfLines={6}>
+          {text}
+        </AppText>
       </Fill>
     </Row>
   );
@@ -48,20 +50,25 @@ function ToastCard({
 
 export function ToastHost(): ReactElement {
   const {top} = useSafeAreaInsets();
-  // The offset clears the header, so a toast never covers the Back button.
   return (
-    <Toast
-      config={renderers}
-      type="message"
-      topOffset={top + 76}
-      visibilityTime={DISPLAY_MS}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <Toast
+        config={renderers}
+        type="message"
+        swipeable={false}
+        topOffset={top + spacing.small}
+        visibilityTime={DISPLAY_MS}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: {pointerEvents: 'none'},
+  // Narrow enough to leave the header's buttons visible.
   toast: {
-    width: '90%',
+    pointerEvents: 'none',
+    width: '70%',
     maxWidth: 420,
     padding: spacing.gap,
     borderRadius: radii.button,

@@ -1,12 +1,4 @@
-import {HOUR_MS} from '@foyer/contract';
-import {
-  formatUkClock,
-  limits,
-  listSlotTimes,
-  type Person,
-  type Session,
-  SLOT_MS,
-} from '@foyer/contract';
+import {formatUkClock, limits, type Person} from '@foyer/contract';
 import {useNavigation} from '@react-navigation/native';
 import CalendarXIcon from 'lucide-react-native/icons/calendar-x';
 import {type ReactElement, useState} from 'react';
@@ -26,8 +18,7 @@ import {SlotPicker} from '../components/SlotPicker';
 import {FieldError, TextField} from '../components/TextField';
 import {TimeField} from '../components/TimeField';
 import {showToast} from '../components/toasts';
-import {useNow} from '../store/useNow';
-import {useReminderLeads} from '../sync/reminderLeads';
+import {useSlotChoice} from './useSlotChoice';
 
 type Props = {
   invitee: Pick<Person, 'id' | 'name'>;
@@ -44,31 +35,13 @@ export function MeetingRequestSheet({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const agenda = useAgendaState().data;
-  const now = useNow();
-  const reminderLeads = useReminderLeads();
   const busySlots = useListBusySlotsQuery({id: invitee.id});
+  const {slots, startsAt, isAvailable, remindedSession, chooseTime} =
+    useSlotChoice(invitee.id, busySlots.data?.items ?? []);
   const [requestMeeting, {error}] = useRequestMeetingMutation();
   const meetingPoints = agenda?.event.meetingPoints ?? [];
-  const [chosenTime, setChosenTime] = useState<string>();
   const [place, setPlace] = useState(initialPlace ?? meetingPoints[0] ?? '');
   const [note, setNote] = useState('');
-
-  const slots = (agenda ? listSlotTimes(agenda.event) : []).map(time => ({
-    startsAt: time,
-    isAvailable:
-      Date.parse(time) > now && !busySlots.data?.items.includes(time),
-  }));
-  const startsAt = chosenTime ?? slots.find(slot => slot.isAvailable)?.startsAt;
-  const isAvailable = slots.some(
-    slot => slot.startsAt === startsAt && slot.isAvailable,
-  );
-  const remindedSession = agenda?.sessions.find(
-    session =>
-      startsAt &&
-      reminderLeads?.has(session.id) &&
-      overlapsSlot(session, startsAt),
-  );
-  const currentHour = now - (now % HOUR_MS);
   const failure = error ?? busySlots.error;
 
   async function sendRequest(slotTime: string): Promise<void> {
@@ -130,11 +103,7 @@ export function MeetingRequestSheet({
       hasUnsavedText={note !== ''}
       footer={footer}
       onClose={onClose}>
-      <SlotPicker
-        slots={slots.filter(slot => Date.parse(slot.startsAt) >= currentHour)}
-        value={startsAt}
-        onChange={setChosenTime}
-      />
+      <SlotPicker slots={slots} value={startsAt} onChange={chooseTime} />
       {remindedSession && (
         <Notice
           text={`This overlaps “${remindedSession.title}”, which you set a reminder for.`}
@@ -144,7 +113,7 @@ export function MeetingRequestSheet({
         label="Or pick a time"
         value={startsAt}
         minuteInterval={15}
-        onChange={setChosenTime}
+        onChange={chooseTime}
       />
       {meetingPoints.length > 0 && (
         <ChoiceGroup label="Suggested meeting points" role="radiogroup">
@@ -173,14 +142,5 @@ export function MeetingRequestSheet({
         maxLength={limits.noteLength}
       />
     </Sheet>
-  );
-}
-
-function overlapsSlot(session: Session, slotTime: string): boolean {
-  const slotStart = Date.parse(slotTime);
-  return (
-    !session.isCancelled &&
-    Date.parse(session.startsAt) < slotStart + SLOT_MS &&
-    Date.parse(session.endsAt) > slotStart
   );
 }

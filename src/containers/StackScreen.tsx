@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {HeaderBar} from '../components/headers';
+import {Fill} from '../components/layout';
 import {Page} from '../components/Page';
+import {Banners} from './banners/Banners';
 import {ConnectionBanner} from './ConnectionBanner';
 
 type Props = {
@@ -22,7 +24,8 @@ export function StackScreen({
     <Page footer={footer}>
       <HeaderBar title={title} actions={actions} onBack={navigation.goBack} />
       <ConnectionBanner />
-      {children}
+      <Fill>{children}</Fill>
+      <Banners />
     </Page>
   );
 }

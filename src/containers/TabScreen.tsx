@@ -2,7 +2,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {HeaderBand} from '../components/headers';
+import {Fill} from '../components/layout';
 import {palette} from '../constants/theme';
+import {Banners} from './banners/Banners';
 import {ConnectionBanner} from './ConnectionBanner';
 import {TicketButton} from './TicketButton';
 
@@ -22,7 +24,8 @@ export function TabScreen({title, actions, children}: Props): ReactElement {
           }
         />
         <ConnectionBanner />
-        {children}
+        <Fill>{children}</Fill>
+        <Banners />
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

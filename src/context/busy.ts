@@ -1,4 +1,4 @@
-import {useEffect, useSyncExternalStore} from 'react';
+import {useLayoutEffect, useSyncExternalStore} from 'react';
 import type {Unsubscribe} from './deviceTypes';
 
 let taskCount = 0;
@@ -16,7 +16,7 @@ function subscribeToTaskCount(listener: () => void): Unsubscribe {
 
 /** Holds back interruptions while the caller is mounted. Sheets, forms and the scanner call it themselves. */
 export function useDeclareBusy(isBusy = true): void {
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isBusy) {
       return undefined;
     }

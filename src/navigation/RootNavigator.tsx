@@ -3,7 +3,6 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {palette} from '../constants/theme';
-import {Banners} from '../containers/banners/Banners';
 import {SessionScreen} from '../screens/Agenda/SessionScreen';
 import {DoorScreen} from '../screens/Door/DoorScreen';
 import {
@@ -123,7 +122,6 @@ export function RootNavigator({user}: {user?: User}): ReactElement {
         {user?.role === 'editor' && editorScreens}
         {user?.role === 'sponsor' && sponsorScreens}
       </Stack.Navigator>
-      {user?.isOnboarded && <Banners />}
     </NavigationContainer>
   );
 }

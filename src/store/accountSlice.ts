@@ -1,4 +1,4 @@
-import type {PlayableQuiz} from '@foyer/contract';
+import type {PlayableQuiz, ProfileFields} from '@foyer/contract';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type QuizProgress = {quiz: PlayableQuiz; answers: number[]};
@@ -9,20 +9,25 @@ type AccountState = {
   ownerId: string | null;
   /** Unsent text, by the id of the recipient or session. */
   drafts: Record<string, string>;
+  onboardingProfile: ProfileFields | null;
   quizProgressById: Record<string, QuizProgress>;
   /** The event date for which arrival has been detected. */
   arrivalDate: string | null;
   /** Sponsor messages up to this sequence have had their banner. */
   dismissedSponsorSequence: number;
+  /** Scans of the user's ticket up to this ISO time have had their banner. */
+  dismissedScanTime: string;
   editorStageId: string | null;
 };
 
 const initialState: AccountState = {
   ownerId: null,
   drafts: {},
+  onboardingProfile: null,
   quizProgressById: {},
   arrivalDate: null,
   dismissedSponsorSequence: 0,
+  dismissedScanTime: '',
   editorStageId: null,
 };
 
@@ -46,6 +51,15 @@ export const accountSlice = createSlice({
     selectEditorStage(state, {payload: stageId}: PayloadAction<string>) {
       state.editorStageId = stageId;
     },
+    dismissScans(state, {payload: time}: PayloadAction<string>) {
+      state.dismissedScanTime = time;
+    },
+    saveOnboardingProfile(
+      state,
+      {payload: profile}: PayloadAction<ProfileFields>,
+    ) {
+      state.onboardingProfile = profile;
+    },
     recordArrival(state, {payload: date}: PayloadAction<string>) {
       state.arrivalDate = date;
     },
@@ -57,6 +71,8 @@ export const accountSlice = createSlice({
 
 export const {
   resetAccountData,
+  saveOnboardingProfile,
+  dismissScans,
   selectEditorStage,
   saveDraft,
   saveQuizProgress,

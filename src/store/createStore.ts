@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {baseApi} from '../api/baseApi';
+import {clearRefusedData} from '../api/cacheThunks';
 import {createHttp} from '../api/http';
 import type {Services} from '../context/services';
 import {sampleClockOffset, setOffline} from './deviceSlice';
@@ -42,7 +43,7 @@ export function createStore(services: Services): AppStore {
         immutableCheck: false,
       })
         .prepend(createListenerMiddleware().middleware)
-        .concat(baseApi.middleware),
+        .concat(baseApi.middleware, clearRefusedData),
   });
   persistStore(store, null, () => store.dispatch(restoreSession()));
   return store;

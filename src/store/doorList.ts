@@ -22,9 +22,15 @@ type PageFetcher = (
 
 const initialStatus: Status = {cursor: 0, isComplete: false, syncedAt: null};
 
+export function countCheckIn(entry: DoorEntry | undefined): number {
+  return entry?.checkIn ? 1 : 0;
+}
+
 /** The phone's copy of every ticket: indexed in memory, and stored as an append-only log of chunks. */
 export class DoorList {
   status = initialStatus;
+  ticketCount = 0;
+  checkedInCount = 0;
 
   private readonly records = new Map<
     string,
@@ -51,8 +57,8 @@ export class DoorList {
     }
   }
 
-  listEntries(): DoorEntry[] {
-    return Array.from(this.records.values(), record => record.entry);
+  findById(ticketId: string): DoorEntry | undefined {
+    return this.records.get(ticketId)?.entry;
   }
 
   /** Of tickets that share a barcode, a live one takes precedence. */
@@ -60,7 +66,7 @@ export class DoorList {
     const hash = hashDoorCode(code);
     // The index still holds the hash of a QR code that a transfer replaced.
     const entries = compact(
-      (this.idsByHash.get(hash) ?? []).map(id => this.records.get(id)?.entry),
+      (this.idsByHash.get(hash) ?? []).map(id => this.findById(id)),
     ).filter(entry => entry.codeHashes.includes(hash));
     return entries.find(entry => !entry.isRevoked) ?? entries[0];
   }
@@ -105,6 +111,8 @@ export class DoorList {
   async clearEntries(): Promise<void> {
     await this.lastWrite.catch(noop);
     this.status = {...initialStatus};
+    this.ticketCount = 0;
+    this.checkedInCount = 0;
     this.records.clear();
     this.idsByHash.clear();
     this.lastChunk = {index: 0, entries: []};
@@ -137,7 +145,11 @@ export class DoorList {
 
   private indexEntries(entries: DoorEntry[]): void {
     for (const entry of entries) {
-      if (entry.revision > (this.records.get(entry.id)?.entry.revision ?? 0)) {
+      const previous = this.findById(entry.id);
+      if (entry.revision > (previous?.revision ?? 0)) {
+        this.ticketCount +=
+          Number(!entry.isRevoked) - Number(previous?.isRevoked === false);
+        this.checkedInCount += countCheckIn(entry) - countCheckIn(previous);
         this.records.set(entry.id, {
           entry,
           searchText: normaliseSearchText(`${entry.name} ${entry.company}`),

@@ -18,6 +18,7 @@ export type QueuedEndpoint =
   | 'removeReminder'
   | 'createConnection'
   | 'scanVisitor'
+  | 'updateLead'
   | 'recordDoorScan'
   | 'undoDoorScan';
 

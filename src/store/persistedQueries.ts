@@ -1,7 +1,6 @@
 import type {EndpointName} from '@foyer/contract';
 import {orderBy} from 'es-toolkit';
 import type {baseApi} from '../api/baseApi';
-import {isRefusal} from '../api/failure';
 
 type Queries = ReturnType<typeof baseApi.reducer>['queries'];
 
@@ -26,10 +25,9 @@ function isWorthPersisting({
   endpointName,
   originalArgs,
   data,
-  error,
 }: NonNullable<Queries[string]>): boolean {
   const isSearchResult = endpointName === 'searchPeople' && originalArgs !== '';
-  return data !== undefined && !isRefusal(error) && !isSearchResult;
+  return data !== undefined && !isSearchResult;
 }
 
 /** Selects the essential queries, then the most recent ones, up to the size limits. */

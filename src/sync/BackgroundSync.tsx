@@ -15,6 +15,7 @@ import {startLiveSync} from './liveSync';
 import {startOutboxSender} from './outboxSender';
 import {useAccountSync} from './useAccountSync';
 import {useAgendaSync} from './useAgendaSync';
+import {useChangeNotices} from './useChangeNotices';
 import {useDoorSync} from './useDoorSync';
 import {useNetworkingSync} from './useNetworkingSync';
 import {useNotificationSync} from './useNotificationSync';
@@ -62,6 +63,7 @@ export function BackgroundSync({token}: {token: string}): null {
   useMeetingPhotoPreload();
   useNetworkingSync();
   useDoorSync();
+  useChangeNotices();
   useEffect(
     () => startLiveSync(store, services, token),
     [store, services, token],

@@ -5,12 +5,14 @@ import type {AppStore} from '../store/createStore';
 
 const URGENT_QUERIES: EndpointName[] = [
   'listPolls',
+  'getAgenda',
+  'listMeetings',
   'listConversations',
   'listMessages',
   'listQuestions',
   'listQuestionQueue',
 ];
-const URGENT_WINDOW_MS = 2000;
+const URGENT_WINDOW_MS = 3000;
 const BACKGROUND_WINDOW_MS = 20_000;
 
 /**

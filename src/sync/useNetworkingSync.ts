@@ -1,27 +1,33 @@
 import type {Message} from '@foyer/contract';
 import {orderBy, uniqBy} from 'es-toolkit';
-import {refetchIfInFlight} from '../api/cacheThunks';
 import {messagesApi} from '../api/messages';
-import {useAppDispatch} from '../store/hooks';
+import {useAppStore} from '../store/hooks';
 import {useLiveEvent, useWriteSent} from './listeners';
 
 export function useNetworkingSync(): void {
-  const dispatch = useAppDispatch();
-  const {invalidateTags, updateQueryData} = messagesApi.util;
+  const store = useAppStore();
+  const {dispatch} = store;
+  const {invalidateTags, updateQueryData, prefetch, selectCachedArgsForQuery} =
+    messagesApi.util;
 
-  function refetchThread({
+  // Invalidating a thread that is not open would remove it from the cache, so it is refetched instead.
+  async function refetchConversation({
     senderId,
     recipientId,
-  }: Pick<Message, 'senderId' | 'recipientId'>): void {
-    dispatch(
-      invalidateTags([
-        'Conversations',
-        {type: 'Messages', id: senderId},
-        {type: 'Messages', id: recipientId},
-      ]),
-    );
+  }: Pick<Message, 'senderId' | 'recipientId'>): Promise<void> {
+    dispatch(invalidateTags(['Conversations']));
+    const request = selectCachedArgsForQuery(
+      store.getState(),
+      'listMessages',
+    ).find(({userId}) => userId === senderId || userId === recipientId);
+    if (request) {
+      await dispatch(
+        messagesApi.util.getRunningQueryThunk('listMessages', request),
+      );
+      await dispatch(prefetch('listMessages', request, {force: true}));
+    }
   }
-  useLiveEvent('message.new', refetchThread);
+  useLiveEvent('message.new', refetchConversation);
 
   useWriteSent('sendMessage', ({response: message}) => {
     dispatch(
@@ -33,17 +39,12 @@ export function useNetworkingSync(): void {
         );
       }),
     );
-    dispatch(
-      refetchIfInFlight('listMessages', {
-        type: 'Messages',
-        id: message.recipientId,
-      }),
-    );
-    dispatch(invalidateTags(['Conversations']));
+    void refetchConversation(message);
   });
 
   useWriteSent('createConnection', () =>
     dispatch(invalidateTags(['Connections'])),
   );
+  useWriteSent('updateLead', () => dispatch(invalidateTags(['Leads'])));
   useWriteSent('scanVisitor', () => dispatch(invalidateTags(['Leads'])));
 }

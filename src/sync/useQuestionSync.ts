@@ -27,14 +27,14 @@ export function useQuestionSync(): void {
       if (cachedQuestion) {
         Object.assign(cachedQuestion, changes);
       } else {
-        items.push({isMine: false, isUpvoted: false, ...question});
+        items.push({authorId: null, isUpvoted: false, ...question});
       }
     });
   }
   useLiveEvent('question.changed', ({question}) => upsertQuestion(question));
   // A replayed response can be older than the cached status, so only the user's own fields are taken from it.
   useWriteSent('askQuestion', ({response}) =>
-    upsertQuestion(response, {isMine: true}),
+    upsertQuestion(response, pick(response, ['authorId'])),
   );
   useWriteSent('setUpvote', ({response}) =>
     upsertQuestion(response, pick(response, ['isUpvoted', 'upvotes'])),
@@ -43,7 +43,7 @@ export function useQuestionSync(): void {
   useLiveEvent('question.removed', ({sessionId, questionId}) =>
     patchQuestions(sessionId, list => {
       list.items = list.items.filter(
-        question => question.id !== questionId || question.isMine,
+        question => question.id !== questionId || question.authorId,
       );
     }),
   );

@@ -136,6 +136,7 @@ test('check 6: an accepted meeting shows head shot and place, and a clashing req
     'naturalWidth',
     limits.thumbnailPixels,
   );
+  await invitee.shiftClock(1000);
   await invitee.tapControl(`Accept ${editor.name}`);
   await expect(
     invitee.getText('That time clashes with another meeting.'),

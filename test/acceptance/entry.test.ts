@@ -135,6 +135,7 @@ test('without the camera, staff find "zoe obrien", admit her and undo it', async
   await expect
     .poll(() => lane.user.call('getOverview'))
     .toMatchObject({checkedInCount: 141});
+  await lane.shiftClock(1000);
   await lane.tapControl('Undo check-in');
 
   await expect
@@ -142,7 +143,7 @@ test('without the camera, staff find "zoe obrien", admit her and undo it', async
     .toMatchObject({checkedInCount: 140});
 });
 
-test('the desk adds a walk-in, then transfers, revokes and restores the ticket', async ({
+test('the desk adds a walk-in, then transfers, revokes, restores and checks in the ticket', async ({
   openPhone,
 }) => {
   const desk = await openPhone(editor);
@@ -159,7 +160,7 @@ test('the desk adds a walk-in, then transfers, revokes and restores the ticket',
     await desk.tapControl(submitLabel);
     await expect(desk.getText(`${name} Latecomer`)).toBeVisible();
   }
-  await desk.tapButtons('Revoke', 'Revoke it', 'Restore');
+  await desk.tapButtons('Revoke', 'Revoke it', 'Restore', 'Check in');
 
-  await expect(desk.getText(/^Valid$/)).toBeVisible();
+  await expect(desk.getText('Checked in')).toBeVisible();
 });

@@ -233,3 +233,90 @@ test('"Suggest another time" replaces a clashing request', async ({
   ).toBeVisible();
   await expect(phone.getControl(/Idris.*12:00.*Declined/)).toBeVisible();
 });
+
+test('someone scanned while offline is told on reconnecting', async ({
+  openPhone,
+  server,
+}) => {
+  const [scanner, holder] = await Promise.all([
+    server.signIn(secondAttendee.email),
+    server.signIn(attendee.email),
+  ]);
+  await scanner.call('createConnection', holder.ticket);
+
+  const phone = await openPhone(attendee);
+
+  await expect(
+    phone.getText(`${secondAttendee.name} scanned your ticket`),
+  ).toBeVisible();
+});
+
+test('a message that arrives while its thread is closed can be read offline', async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone(attendee);
+  await openThread(phone, secondAttendee.name);
+  await sendText(phone, 'Where are you?');
+  await phone.tapControl('Back');
+  await (
+    await server.signIn(secondAttendee.email)
+  ).call('sendMessage', {recipientId: phone.user.id, text: 'Atrium'});
+  await expect
+    .poll(async () => (await phone.readStorage()).match(/text\W+Atrium/g))
+    .toHaveLength(2);
+
+  await phone.setNetwork('offline');
+  await phone.tapControl('Message');
+
+  await expect(phone.getText(/^(Where are you\?|Atrium)$/)).toHaveCount(2);
+});
+
+test('a profile that the server has refused leaves the phone’s cache', async ({
+  openPhone,
+  server,
+}) => {
+  const other = await server.createUser({
+    name: 'Quentin',
+    bio: 'Private biography',
+  });
+  const phone = await openPhone(attendee);
+  await openProfile(phone, 'Quentin');
+  await expect.poll(() => phone.readStorage()).toContain('Private biography');
+
+  await other.call('blockUser', {userId: phone.user.id});
+  await phone.tapButtons('Back', /Quentin/);
+
+  await expect(phone.getText('Not available')).toBeVisible();
+  await expect
+    .poll(() => phone.readStorage())
+    .not.toContain('Private biography');
+});
+
+test('closing a sheet with typed text asks first', async ({openPhone}) => {
+  const phone = await openPhone(attendee);
+  await openProfile(phone, secondAttendee.name);
+  await phone.tapControl('Report');
+  await phone.fillField('What is wrong?', 'Spam');
+
+  await phone.tapButtons('Close', 'Keep editing');
+
+  await expect(phone.getField('What is wrong?')).toHaveValue('Spam');
+});
+
+test('a cancellation by the other person is announced on any screen', async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone(attendee);
+  const other = await server.signIn(secondAttendee.email);
+  const meeting = await arrangeTestMeeting(other, phone.user, '12:00');
+  await expect(phone.getControl(/Idris.*Confirmed/)).toBeVisible();
+  await phone.openTab('People');
+
+  await other.call('cancelMeeting', meeting);
+
+  await expect(
+    phone.getText(`Meeting with ${secondAttendee.name} at 12:00 cancelled`),
+  ).toBeInViewport();
+});

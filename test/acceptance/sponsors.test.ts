@@ -158,3 +158,17 @@ test('a representative writes a quiz and shares its stand code', async ({
     questions: [{correctIndex: 1}],
   });
 });
+
+test('a note written offline reaches the lead later', async ({openPhone}) => {
+  const phone = await openPhone(sponsor);
+  await phone.tapButtons('Sponsor console', /Leads/, /Tap to add a note/);
+  await phone.setNetwork('offline');
+  await phone.fillField('Note', 'Wants a quote');
+  await phone.tapControl('Save note');
+
+  await phone.setNetwork('online');
+
+  await expect
+    .poll(() => phone.user.listItems('listLeads'))
+    .toContainEqual(expect.objectContaining({note: 'Wants a quote'}));
+});

@@ -64,7 +64,7 @@ export function PhoneControls({
         </select>
         <button
           disabled={!isLocating}
-          title="Available while arrival detection is watching the location"
+
           onClick={() =>
             phone.sendSignal('position', {
               latitude,
@@ -74,6 +74,9 @@ export function PhoneControls({
             })
           }>
           Walk into the venue
+          {!isLocating && (
+            <small>Needs arrival detection, before check-in</small>
+          )}
         </button>
       </div>
       <div className="buttons">

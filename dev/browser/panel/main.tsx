@@ -110,6 +110,7 @@ function DevPage(): ReactElement {
           </label>{' '}
           · <a href="/app.html">App alone</a>
         </p>
+        {state && <ClockControls state={state} />}
         {state &&
           visiblePhones.map(phone => (
             <PhoneControls
@@ -119,7 +120,6 @@ function DevPage(): ReactElement {
             />
           ))}
         {state && <Mailbox mails={state.mails} />}
-        {state && <ClockControls state={state} />}
       </aside>
     </>
   );

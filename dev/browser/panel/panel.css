@@ -24,7 +24,8 @@ aside {
   display: flex;
   flex-direction: column;
   gap: 10px;
-  width: 440px;
+  flex: 1 1 300px;
+  max-width: 440px;
   max-height: calc(100vh - 32px);
   overflow: auto;
 }

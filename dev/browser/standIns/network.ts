@@ -1,4 +1,6 @@
-import {noop} from 'es-toolkit';
+import {limits} from '@foyer/contract';
+import axios, {type AxiosAdapter} from 'axios';
+import {delay, noop} from 'es-toolkit';
 import type {NetworkMonitor} from '../../../src/context/deviceTypes';
 import type {SocketOpener} from '../../../src/context/socket';
 import type {SimulatedPhone} from '../simulatedPhone';
@@ -34,5 +36,29 @@ export function createSocketOpener(phone: SimulatedPhone): SocketOpener {
       onClose(event.code);
     };
     return socket;
+  };
+}
+
+export function canReachServer(phone: SimulatedPhone): boolean {
+  return ['online', 'noSockets'].includes(phone.getState().network);
+}
+
+export function createHttpAdapter(phone: SimulatedPhone): AxiosAdapter {
+  return async config => {
+    const {network} = phone.getState();
+    if (canReachServer(phone)) {
+      return axios.getAdapter('xhr')(config);
+    }
+    if (network === 'portal') {
+      return {
+        config,
+        status: 401,
+        statusText: 'Unauthorized',
+        headers: {},
+        data: '<h1>Sign in to the venue Wi-Fi</h1>',
+      };
+    }
+    await delay(network === 'hanging' ? limits.requestTimeoutMs : 0);
+    throw new Error(`The simulated network is ${network}`);
   };
 }

@@ -7,7 +7,7 @@ import type {Services} from '../../../src/context/services';
 import type {SimulatedPhone} from '../simulatedPhone';
 import {BrowserCamera} from './BrowserCamera';
 import {BrowserTimeWheel} from './BrowserTimeWheel';
-import {browserImageLoader} from './imageLoader';
+import {createBrowserImageLoader} from './imageLoader';
 import {createNetworkMonitor, createSocketOpener} from './network';
 import {createBrowserNotifier} from './notifier';
 import {browserPhotoPicker} from './photoPicker';
@@ -36,7 +36,7 @@ function createBrowserStorage({
 
 export function createBrowserServices(phone: SimulatedPhone): Services {
   return {
-    serverUrl: `${window.location.origin}/api/${phone.id}`,
+    serverUrl: `${window.location.origin}/api`,
     clock: phone,
     storage: createBrowserStorage(phone),
     tokenStore: {
@@ -54,7 +54,7 @@ export function createBrowserServices(phone: SimulatedPhone): Services {
     },
     notifier: createBrowserNotifier(phone),
     photoPicker: browserPhotoPicker,
-    imageLoader: browserImageLoader,
+    imageLoader: createBrowserImageLoader(phone),
     location: {
       watchPosition(listener) {
         const unsubscribe = phone.subscribeToSignal('position', listener);

@@ -30,8 +30,11 @@ export function BannerCard({icon, title, text, children}: Props): ReactElement {
 const styles = StyleSheet.create({
   banner: {
     flexGrow: 0,
-    width: '100%',
+    alignSelf: 'center',
+    width: '94%',
     maxWidth: 480,
+    maxHeight: '45%',
+    marginVertical: spacing.small,
     borderWidth: 1,
     borderColor: palette.peachEdge,
     borderRadius: radii.band,

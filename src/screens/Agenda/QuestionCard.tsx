@@ -53,7 +53,8 @@ function UpvoteButton({question}: {question: Question}): ReactElement {
 }
 
 export function QuestionCard({question}: {question: Question}): ReactElement {
-  const {text, status, isMine, isOnStage, isAnswered} = question;
+  const {text, status, isOnStage, isAnswered} = question;
+  const isMine = question.authorId !== null;
   return (
     <Card isHighlighted={isOnStage} style={styles.card}>
       <Column gap="small" style={styles.text}>

@@ -1,9 +1,4 @@
-import {
-  type DoorConflict,
-  formatCount,
-  formatUkClock,
-  formatUkMoment,
-} from '@foyer/contract';
+import {formatCount, formatUkMoment} from '@foyer/contract';
 import {useNavigation} from '@react-navigation/native';
 import SearchIcon from 'lucide-react-native/icons/search';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
@@ -11,15 +6,14 @@ import {type ReactElement, useState} from 'react';
 import {useListDoorConflictsQuery} from '../../api/tickets';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {DetailRow} from '../../components/DetailRow';
 import {ButtonRow} from '../../components/layout';
 import {Scanner} from '../../components/scanner/Scanner';
 import type {Verdict} from '../../components/scanner/useScanLatch';
-import {Sheet} from '../../components/Sheet';
 import {Spinner} from '../../components/Spinner';
 import {StackScreen} from '../../containers/StackScreen';
 import {useNow} from '../../store/useNow';
 import {joinParts} from '../../utils/text';
+import {ConflictSheet} from './ConflictSheet';
 import {decideAdmission, describeEntry, type DoorDecision} from './doorRules';
 import {HolderSearchSheet} from './HolderSearchSheet';
 import {type DoorLane, useDoorLane} from './useDoorLane';
@@ -78,7 +72,7 @@ function DoorScanner({lane}: {lane: DoorLane}): ReactElement {
     if (decision !== 'admit') {
       return verdict;
     }
-    const scanId = lane.admitHolder(entry.id);
+    const scanId = lane.admitHolder(entry.id, code);
     return {
       ...verdict,
       action: {
@@ -134,30 +128,5 @@ function DoorScanner({lane}: {lane: DoorLane}): ReactElement {
         />
       )}
     </>
-  );
-}
-
-function ConflictSheet({
-  conflicts,
-  onClose,
-}: {
-  conflicts: DoorConflict[];
-  onClose: () => void;
-}): ReactElement {
-  return (
-    <Sheet title="Conflicts" onClose={onClose}>
-      <AppText variant="detail">
-        Admissions made while a lane was out of date. Each person is counted
-        once.
-      </AppText>
-      {conflicts.map(({id, name, outcome, scannedAt, scannedBy}) => (
-        <DetailRow
-          key={id}
-          icon={TriangleAlertIcon}
-          title={name}
-          detail={`Admitted ${outcome === 'duplicate' ? 'a second time' : 'after revocation'} at ${formatUkClock(scannedAt)}, by ${scannedBy}`}
-        />
-      ))}
-    </Sheet>
   );
 }

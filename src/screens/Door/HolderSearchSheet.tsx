@@ -9,6 +9,7 @@ import {DetailRow} from '../../components/DetailRow';
 import {Notice} from '../../components/Notice';
 import {SearchBar} from '../../components/SearchBar';
 import {Sheet} from '../../components/Sheet';
+import {useDoubleTapGuard} from '../../containers/useDoubleTapGuard';
 import {useDebouncedValue} from '../../utils/useDebouncedValue';
 import {describeEntry} from './doorRules';
 import type {DoorLane} from './useDoorLane';
@@ -16,6 +17,7 @@ import type {DoorLane} from './useDoorLane';
 type Props = {lane: DoorLane; onClose: () => void};
 
 export function HolderSearchSheet({lane, onClose}: Props): ReactElement {
+  const runGuarded = useDoubleTapGuard();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const entries = query ? lane.searchEntries(query) : [];
@@ -34,14 +36,16 @@ export function HolderSearchSheet({lane, onClose}: Props): ReactElement {
           <Button
             variant="quiet"
             label="Undo check-in"
-            onPress={() => lane.undoAdmission(id, checkIn.scanId)}
+            onPress={() =>
+              runGuarded(() => lane.undoAdmission(id, checkIn.scanId))
+            }
           />
         )}
         {!checkIn && !isRevoked && (
           <Button
             label="Admit"
             accessibilityLabel={`Admit ${name}`}
-            onPress={() => lane.admitHolder(id)}
+            onPress={() => runGuarded(() => lane.admitHolder(id))}
           />
         )}
       </Card>
@@ -51,6 +55,7 @@ export function HolderSearchSheet({lane, onClose}: Props): ReactElement {
   return (
     <Sheet title="Find by name" onClose={onClose}>
       <SearchBar
+        autoFocus
         label="Name or company"
         value={searchText}
         onChange={setSearchText}

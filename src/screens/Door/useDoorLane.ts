@@ -1,9 +1,11 @@
+import {hashDoorCode} from '@foyer/contract';
 import {type DoorEntry, limits} from '@foyer/contract';
 import {nanoid} from '@reduxjs/toolkit';
-import {groupBy} from 'es-toolkit';
+import {compact, sumBy, groupBy} from 'es-toolkit';
 import {useCallback, useEffect, useState} from 'react';
 import {showToast} from '../../components/toasts';
 import {useServices} from '../../context/services';
+import {countCheckIn} from '../../store/doorList';
 import {type DoorList, getDoorList} from '../../store/doorList';
 import {useAppDispatch, useOutboxItems} from '../../store/hooks';
 import {enqueueWrite} from '../../store/outboxSlice';
@@ -22,7 +24,7 @@ export type DoorLane = {
   findByCode: (code: string) => DoorEntry | undefined;
   searchEntries: (query: string) => DoorEntry[];
   /** Returns the id of the new scan. */
-  admitHolder: (ticketId: string) => string;
+  admitHolder: (ticketId: string, code?: string) => string;
   undoAdmission: (ticketId: string, scanId: string) => void;
 };
 
@@ -77,13 +79,18 @@ export function useDoorLane(): DoorLane | undefined {
     const writes = writesByTicketId[entry.id];
     return writes ? applyUnsentWrites(entry, writes) : entry;
   }
-  const entries = list.listEntries();
+  const changedEntries = compact(
+    Object.keys(writesByTicketId).map(id => list.findById(id)),
+  );
+  const unsentCheckInCount = sumBy(
+    changedEntries,
+    entry => countCheckIn(getCurrentEntry(entry)) - countCheckIn(entry),
+  );
 
   return {
     status: list.status,
-    ticketCount: entries.filter(entry => !entry.isRevoked).length,
-    checkedInCount: entries.filter(entry => getCurrentEntry(entry).checkIn)
-      .length,
+    ticketCount: list.ticketCount,
+    checkedInCount: list.checkedInCount + unsentCheckInCount,
     unsentCount: unsentWrites.length,
     findByCode(code) {
       const entry = list.findByCode(code);
@@ -91,10 +98,11 @@ export function useDoorLane(): DoorLane | undefined {
     },
     searchEntries: query =>
       list.searchEntries(query).slice(0, limits.pageSize).map(getCurrentEntry),
-    admitHolder(ticketId) {
+    admitHolder(ticketId, code) {
       const request = {
         id: nanoid(),
         ticketId,
+        codeHash: code && hashDoorCode(code),
         scannedAt: new Date(getServerTime()).toISOString(),
       };
       dispatch(

@@ -14,12 +14,14 @@ import {EmptyState} from '../../components/EmptyState';
 import {PromptSheet} from '../../containers/PromptSheet';
 import {QueryList} from '../../containers/QueryList';
 import {reportResult} from '../../containers/results';
+import {useDoubleTapGuard} from '../../containers/useDoubleTapGuard';
 import {useNow} from '../../store/useNow';
 
 export function AnnouncementsPanel(): ReactElement {
   const now = useNow();
   const [createAnnouncement] = useCreateAnnouncementMutation();
   const [removeAnnouncement] = useRemoveAnnouncementMutation();
+  const runGuarded = useDoubleTapGuard();
   const [isWriting, setIsWriting] = useState(false);
 
   return (
@@ -37,11 +39,8 @@ export function AnnouncementsPanel(): ReactElement {
             <Button
               variant="quiet"
               label="Remove"
-              onPress={async () =>
-                reportResult(
-                  await removeAnnouncement({id}),
-                  'Announcement removed',
-                )
+              onPress={() =>
+                runGuarded(() => removeAnnouncement({id}).then(reportResult))
               }
             />
           </Card>

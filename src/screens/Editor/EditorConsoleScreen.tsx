@@ -1,4 +1,5 @@
 import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import {sum} from 'es-toolkit';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import {type ReactElement, useState} from 'react';
 import {usePollsState} from '../../api/polls';
@@ -21,7 +22,8 @@ export function EditorConsoleScreen(): ReactElement {
   const [selectedTool, setSelectedTool] = useState<EditorToolName>('questions');
   const {label: selectedLabel, Panel} = editorTools[selectedTool];
   const counts: Partial<Record<EditorToolName, number>> = {
-    questions: overview?.pendingQuestionCount,
+    questions:
+      overview && sum(Object.values(overview.pendingQuestionCountsByStageId)),
     polls: openPollCount,
     desk: overview?.ticketCount,
     reports: overview?.openReportCount,

@@ -1,45 +1,50 @@
-import {
-  formatCount,
-  type ModerationAction,
-  type QueuedQuestion,
-} from '@foyer/contract';
-import {countBy} from 'es-toolkit';
+import type {List, QueuedQuestion, Session} from '@foyer/contract';
+import {compact, partition} from 'es-toolkit';
 import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
-import MicVocalIcon from 'lucide-react-native/icons/mic-vocal';
 import {type ReactElement, useState} from 'react';
-import {
-  useListQuestionQueueQuery,
-  useModerateQuestionMutation,
-} from '../../api/questions';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {Chip} from '../../components/Chip';
+import {useListQuestionQueueQuery} from '../../api/questions';
+import {useGetOverviewQuery} from '../../api/stages';
 import {EmptyState} from '../../components/EmptyState';
-import {ButtonRow} from '../../components/layout';
-import {type Option, Segments} from '../../components/Segments';
+import {Segments} from '../../components/Segments';
+import type {Option} from '../../components/TabList';
 import {ListToolbar} from '../../components/VirtualList';
 import {QueryList} from '../../containers/QueryList';
-import {reportResult} from '../../containers/results';
-import {joinParts} from '../../utils/text';
+import type {QueryState} from '../../containers/QueryView';
+import {useDebouncedValue} from '../../utils/useDebouncedValue';
+import {QueuedQuestionCard} from './QueuedQuestionCard';
 import {type StageScope, StageTabs} from './StageTabs';
 
 type Segment = 'pending' | 'approved';
 
+type ListProps = {
+  query: QueryState<List<QueuedQuestion>>;
+  questions: QueuedQuestion[];
+  sessions: Session[];
+};
+
+// A question that has just taken another's position is locked this long, so nobody publishes it unread.
+const REORDER_LOCK_MS = 900;
+
 export function QuestionsPanel(): ReactElement {
-  return <StageTabs>{scope => <QuestionQueue {...scope} />}</StageTabs>;
+  const pendingCounts =
+    useGetOverviewQuery().data?.pendingQuestionCountsByStageId;
+  return (
+    <StageTabs counts={pendingCounts}>
+      {scope => <QuestionQueue {...scope} />}
+    </StageTabs>
+  );
 }
 
 function QuestionQueue({stage, sessions}: StageScope): ReactElement {
   const query = useListQuestionQueueQuery({id: stage.id});
   const [segment, setSegment] = useState<Segment>('pending');
-  const counts: Partial<Record<string, number>> = countBy(
+  const [pending, approved] = partition(
     query.data?.items ?? [],
-    question => question.status,
+    question => question.status === 'pending',
   );
   const segments: Option<Segment>[] = [
-    {value: 'pending', label: `Waiting (${counts.pending ?? 0})`},
-    {value: 'approved', label: `Approved (${counts.approved ?? 0})`},
+    {value: 'pending', label: `Waiting (${pending.length})`},
+    {value: 'approved', label: `Approved (${approved.length})`},
   ];
 
   return (
@@ -47,91 +52,47 @@ function QuestionQueue({stage, sessions}: StageScope): ReactElement {
       <ListToolbar>
         <Segments options={segments} value={segment} onChange={setSegment} />
       </ListToolbar>
-      <QueryList
+      <QuestionList
+        key={segment}
         query={query}
-        selectItems={questions =>
-          questions.filter(question => question.status === segment)
-        }
-        getKey={question => question.id}
-        renderItem={question => (
-          <QueuedQuestionCard
-            question={question}
-            sessionTitle={
-              sessions.find(session => session.id === question.sessionId)?.title
-            }
-          />
-        )}
-        empty={
-          <EmptyState
-            icon={MessagesSquareIcon}
-            title="Nothing here"
-            hint="Questions for this stage appear as soon as they are asked or approved."
-          />
-        }
+        questions={segment === 'pending' ? pending : approved}
+        sessions={sessions}
       />
     </>
   );
 }
 
-function QueuedQuestionCard({
-  question,
-  sessionTitle,
-}: {
-  question: QueuedQuestion;
-  sessionTitle: string | undefined;
-}): ReactElement {
-  const [moderateQuestion] = useModerateQuestionMutation();
-  const {id, text, status, upvotes, authorName, isOnStage} = question;
-
-  async function applyAction(action: ModerationAction): Promise<void> {
-    reportResult(await moderateQuestion({action, id}));
-  }
-
+function QuestionList({query, questions, sessions}: ListProps): ReactElement {
+  const settledIds = compact(
+    useDebouncedValue(
+      questions.map(question => question.id).join(),
+      REORDER_LOCK_MS,
+    ).split(','),
+  );
+  const movedQuestions = questions.filter(
+    ({id}, index) => id !== (settledIds[index] ?? id),
+  );
   return (
-    <Card isHighlighted={isOnStage}>
-      {isOnStage && (
-        <Chip tone="success" icon={MicVocalIcon} label="On stage" />
+    <QueryList
+      query={query}
+      selectItems={() => questions}
+      getKey={question => question.id}
+      renderItem={question => (
+        <QueuedQuestionCard
+          question={question}
+          sessionTitle={
+            sessions.find(session => session.id === question.sessionId)?.title
+          }
+          isLocked={movedQuestions.includes(question)}
+        />
       )}
-      <AppText color="heading">{text}</AppText>
-      <AppText variant="detail">
-        {joinParts(
-          authorName,
-          sessionTitle,
-          status === 'approved' && formatCount(upvotes, 'upvote'),
-        )}
-      </AppText>
-      {status === 'pending' ? (
-        <ButtonRow>
-          <Button
-            variant="quiet"
-            label="Reject"
-            onPress={() => applyAction('rejectQuestion')}
-          />
-          <Button
-            label="Approve"
-            onPress={() => applyAction('approveQuestion')}
-          />
-        </ButtonRow>
-      ) : (
-        <ButtonRow>
-          <Button
-            variant="quiet"
-            label="Take down"
-            onPress={() => applyAction('retractQuestion')}
-          />
-          <Button
-            variant="outlined"
-            label="Answered"
-            onPress={() => applyAction('answerQuestion')}
-          />
-          {!isOnStage && (
-            <Button
-              label="Put on stage"
-              onPress={() => applyAction('stageQuestion')}
-            />
-          )}
-        </ButtonRow>
-      )}
-    </Card>
+      empty={
+        <EmptyState
+          icon={MessagesSquareIcon}
+          title="Nothing here"
+          hint="Questions for this stage appear as soon as they are asked or approved."
+        />
+      }
+    />
   );
 }

@@ -10,7 +10,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useAgendaState} from '../../api/agenda';
 import {EmptyState} from '../../components/EmptyState';
 import {Fill} from '../../components/layout';
-import type {Option} from '../../components/Segments';
+import type {Option} from '../../components/TabList';
 import {UnderlinedTabs} from '../../components/UnderlinedTabs';
 import {QueryView} from '../../containers/QueryView';
 import {selectEditorStage} from '../../store/accountSlice';
@@ -22,12 +22,13 @@ export type StageScope = {
   sessions: Session[];
 };
 
-/** Lets the editor pick a stage, remembered across tools, and renders `children` for it. */
-export function StageTabs({
-  children,
-}: {
+type Props = {
+  counts?: Record<string, number>;
   children: (scope: StageScope) => ReactNode;
-}): ReactElement {
+};
+
+/** Lets the editor pick a stage, remembered across tools, and renders `children` for it. */
+export function StageTabs({counts, children}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const stageId = useAppSelector(state => state.account.editorStageId);
 
@@ -46,7 +47,10 @@ export function StageTabs({
     return (
       <>
         <UnderlinedTabs
-          options={stages.map(({id, name}) => ({value: id, label: name}))}
+          options={stages.map(({id, name}) => ({
+            value: id,
+            label: counts?.[id] ? `${name} (${counts[id]})` : name,
+          }))}
           value={stage.id}
           onChange={id => dispatch(selectEditorStage(id))}
         />

@@ -8,14 +8,12 @@ import InfoIcon from 'lucide-react-native/icons/info';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import type {ReactElement} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useAnnouncementsState} from '../../api/agenda';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
 import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {useNow} from '../../store/useNow';
-import {useLiveEvent} from '../../sync/listeners';
 
 // After this long an announcement moves from the top of Home into the notes.
 const PROMINENT_MS = HOUR_MS;
@@ -34,9 +32,6 @@ function useAnnouncementGroups(): {
 
 export function LatestAnnouncement(): ReactElement | null {
   const {latest} = useAnnouncementGroups();
-  useLiveEvent('announcement.new', ({announcement}) =>
-    AccessibilityInfo.announceForAccessibility(announcement.text),
-  );
   return latest ? (
     <Notice tone="info" icon={MegaphoneIcon} text={latest.text} />
   ) : null;

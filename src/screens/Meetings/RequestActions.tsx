@@ -5,11 +5,12 @@ import {
   useDeclineMeetingMutation,
 } from '../../api/meetings';
 import {Button} from '../../components/Button';
+import {useConfirmation} from '../../components/ConfirmDialog';
 import {ButtonRow, Column} from '../../components/layout';
 import {Notice} from '../../components/Notice';
-import {showToast} from '../../components/toasts';
 import {MeetingRequestSheet} from '../../containers/MeetingRequestSheet';
 import {reportResult} from '../../containers/results';
+import {useDoubleTapGuard} from '../../containers/useDoubleTapGuard';
 import type {MeetingView} from '../../containers/useMeetingViews';
 
 export function RequestActions({
@@ -21,41 +22,50 @@ export function RequestActions({
     id,
     counterpart: {name},
   } = meeting;
-  const [acceptMeeting, acceptance] = useAcceptMeetingMutation();
+  const requestConfirmation = useConfirmation();
+  const runGuarded = useDoubleTapGuard();
+  const [acceptMeeting, {error}] = useAcceptMeetingMutation();
   const [declineMeeting] = useDeclineMeetingMutation();
   const [isSuggesting, setIsSuggesting] = useState(false);
-  const failure = acceptance.error && toFailure(acceptance.error);
+  const failure = error && toFailure(error);
 
-  async function acceptRequest(): Promise<void> {
-    if ((await acceptMeeting({id})).data) {
-      showToast(`Meeting with ${name} confirmed`);
+  async function confirmDecline(): Promise<void> {
+    if (
+      await requestConfirmation({
+        title: 'Decline this request?',
+        message: `${name} will be told.`,
+        confirmLabel: 'Decline',
+      })
+    ) {
+      reportResult(await declineMeeting({id}));
     }
   }
 
   return (
     <Column>
-      {failure && <Notice tone="danger" text={failure.message} />}
+      {failure && (
+        <Notice tone="danger" text={failure.message}>
+          {failure.code === 'clash' && (
+            <Button
+              variant="outlined"
+              label="Suggest another time"
+              onPress={() => setIsSuggesting(true)}
+            />
+          )}
+        </Notice>
+      )}
       <ButtonRow>
         <Button
           variant="quiet"
           label="Decline"
           accessibilityLabel={`Decline ${name}`}
-          onPress={async () =>
-            reportResult(await declineMeeting({id}), 'Request declined')
-          }
+          onPress={confirmDecline}
         />
-        {failure?.code === 'clash' ? (
-          <Button
-            label="Suggest another time"
-            onPress={() => setIsSuggesting(true)}
-          />
-        ) : (
-          <Button
-            label="Accept"
-            accessibilityLabel={`Accept ${name}`}
-            onPress={acceptRequest}
-          />
-        )}
+        <Button
+          label="Accept"
+          accessibilityLabel={`Accept ${name}`}
+          onPress={() => runGuarded(() => acceptMeeting({id}))}
+        />
       </ButtonRow>
       {isSuggesting && (
         <MeetingRequestSheet

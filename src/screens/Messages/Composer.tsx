@@ -64,6 +64,7 @@ export function Composer({recipientId, onSend}: Props): ReactElement {
     );
     setText('');
     setPhoto(undefined);
+    setIsSuggesting(false);
     onSend();
   }
 

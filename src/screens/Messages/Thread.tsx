@@ -10,6 +10,7 @@ import {ScrollBody} from '../../components/ScrollBody';
 import {spacing} from '../../constants/theme';
 import {QueryView} from '../../containers/QueryView';
 import {ReportSheet} from '../../containers/ReportSheet';
+import {SafetyActions} from '../../containers/SafetyActions';
 import {MessageBubble, QueuedBubble} from './bubbles';
 import {Composer} from './Composer';
 import {type ThreadEntry, useThread} from './useThread';
@@ -69,6 +70,7 @@ export function Thread({userId, name}: Props): ReactElement {
               />
             )}
           </QueryView>
+          {!isAvailable && <SafetyActions person={{id: userId, name}} />}
         </ScrollBody>
       )}
       {isAvailable && (

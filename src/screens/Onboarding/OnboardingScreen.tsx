@@ -22,6 +22,8 @@ import {
   useProfileForm,
 } from '../../containers/profile/ProfileInputs';
 import {TicketButton} from '../../containers/TicketButton';
+import {saveOnboardingProfile} from '../../store/accountSlice';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useHardwareBack} from '../../utils/useHardwareBack';
 
 const steps = [
@@ -37,7 +39,11 @@ const steps = [
 ] as const;
 
 export function OnboardingScreen({user}: {user: User}): ReactElement {
-  const form = useProfileForm(user);
+  const dispatch = useAppDispatch();
+  const form = useProfileForm({
+    ...user,
+    ...useAppSelector(state => state.account.onboardingProfile),
+  });
   const isUploading = useIsHeadShotUploading();
   const [updateMe, {error}] = useUpdateMeMutation();
   const [stepIndex, setStepIndex] = useState(0);
@@ -49,11 +55,14 @@ export function OnboardingScreen({user}: {user: User}): ReactElement {
   const goBack = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
   useHardwareBack(goBack);
 
-  const submitStep = form.handleSubmit(profile =>
-    isLastStep
-      ? updateMe({...profile, ...choices, isOnboarded: true})
-      : setStepIndex(stepIndex + 1),
-  );
+  const submitStep = form.handleSubmit(async profile => {
+    dispatch(saveOnboardingProfile(profile));
+    if (isLastStep) {
+      await updateMe({...profile, ...choices, isOnboarded: true});
+    } else {
+      setStepIndex(stepIndex + 1);
+    }
+  });
 
   return (
     <Page

@@ -1,27 +1,26 @@
 import type {Person, Profile} from '@foyer/contract';
-import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import type {StaticScreenProps} from '@react-navigation/native';
 import BriefcaseIcon from 'lucide-react-native/icons/briefcase';
 import CheckIcon from 'lucide-react-native/icons/check';
 import StoreIcon from 'lucide-react-native/icons/store';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {isRefusal} from '../../api/failure';
 import {useGetProfileQuery} from '../../api/people';
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {DetailRow} from '../../components/DetailRow';
 import {IdentityCard} from '../../components/IdentityCard';
-import {ButtonRow, WrapRow} from '../../components/layout';
+import {WrapRow} from '../../components/layout';
 import {ScrollBody} from '../../components/ScrollBody';
 import {Section} from '../../components/Section';
-import {MeetingRequestSheet} from '../../containers/MeetingRequestSheet';
 import {QueryView} from '../../containers/QueryView';
+import {SafetyActions} from '../../containers/SafetyActions';
 import {StackScreen} from '../../containers/StackScreen';
 import {useRefresh} from '../../store/hooks';
 import {joinParts} from '../../utils/text';
 import {ConnectionSection} from './ConnectionSection';
-import {SafetyActions} from './SafetyActions';
+import {ContactButtons} from './ContactButtons';
 
 export function ProfileScreen({
   route: {
@@ -63,45 +62,6 @@ export function ProfileScreen({
         </QueryView>
       </ScrollBody>
     </StackScreen>
-  );
-}
-
-function ContactButtons({
-  person,
-  acceptsMeetings,
-}: {
-  person: Person;
-  acceptsMeetings: boolean;
-}): ReactElement {
-  const navigation = useNavigation();
-  const [isRequesting, setIsRequesting] = useState(false);
-  return (
-    <>
-      <ButtonRow>
-        <Button
-          label="Message"
-          onPress={() =>
-            navigation.navigate('Thread', {
-              userId: person.id,
-              name: person.name,
-            })
-          }
-        />
-        {acceptsMeetings && (
-          <Button
-            variant="outlined"
-            label="Request meeting"
-            onPress={() => setIsRequesting(true)}
-          />
-        )}
-      </ButtonRow>
-      {isRequesting && (
-        <MeetingRequestSheet
-          invitee={person}
-          onClose={() => setIsRequesting(false)}
-        />
-      )}
-    </>
   );
 }
 

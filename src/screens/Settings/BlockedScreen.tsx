@@ -8,26 +8,25 @@ import {EmptyState} from '../../components/EmptyState';
 import {QueryList} from '../../containers/QueryList';
 import {reportResult} from '../../containers/results';
 import {StackScreen} from '../../containers/StackScreen';
+import {useDoubleTapGuard} from '../../containers/useDoubleTapGuard';
 
 export function BlockedScreen(): ReactElement {
+  const runGuarded = useDoubleTapGuard();
   const [unblockUser] = useUnblockUserMutation();
   return (
     <StackScreen title="Blocked people">
       <QueryList
         query={useListBlocksQuery()}
-        getKey={block => block.userId}
-        renderItem={({userId, name}) => (
+        getKey={block => block.blockedId}
+        renderItem={({blockedId: userId, name}) => (
           <Card>
             <DetailRow icon={BanIcon} title={name} />
             <Button
               variant="outlined"
               label="Unblock"
               accessibilityLabel={`Unblock ${name}`}
-              onPress={async () =>
-                reportResult(
-                  await unblockUser({userId}),
-                  `${name} is unblocked`,
-                )
+              onPress={() =>
+                runGuarded(() => unblockUser({userId}).then(reportResult))
               }
             />
           </Card>

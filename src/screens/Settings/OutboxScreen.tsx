@@ -23,6 +23,7 @@ const writeTitles: Record<QueuedEndpoint, string> = {
   removeReminder: 'Removed reminder',
   createConnection: 'Ticket scan',
   scanVisitor: 'Visitor scan',
+  updateLead: 'Note on a lead',
   recordDoorScan: 'Door admission',
   undoDoorScan: 'Undone door admission',
 };

@@ -4,7 +4,7 @@ import {type ReactElement, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {OtpInput, type OtpInputRef} from 'react-native-otp-entry';
 import {useVerifyCodeMutation} from '../../api/account';
-import {toFailure} from '../../api/failure';
+import {isRefusal, toFailure} from '../../api/failure';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Spinner} from '../../components/Spinner';
@@ -22,14 +22,15 @@ export function CodeScreen({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const inputRef = useRef<OtpInputRef>(null);
-  const [verifyCode, {isLoading, error}] = useVerifyCodeMutation();
+  const [verifyCode, {isLoading, error, originalArgs}] =
+    useVerifyCodeMutation();
   const failure = error && toFailure(error);
 
   async function submitCode(code: string): Promise<void> {
-    const {data} = await verifyCode({email, code});
-    if (data) {
-      await dispatch(completeSignIn(data));
-    } else {
+    const result = await verifyCode({email, code});
+    if (result.data) {
+      await dispatch(completeSignIn(result.data));
+    } else if (isRefusal(result.error)) {
       inputRef.current?.clear();
     }
   }
@@ -59,7 +60,14 @@ export function CodeScreen({
       />
       {isLoading && <Spinner />}
       {failure && <Notice tone="danger" text={failure.message} />}
-      <ResendButton email={email} />
+      {failure?.isTransient && originalArgs ? (
+        <Button
+          label="Try again"
+          onPress={() => submitCode(originalArgs.code)}
+        />
+      ) : (
+        <ResendButton email={email} />
+      )}
       <Button
         variant="quiet"
         label="Change address"

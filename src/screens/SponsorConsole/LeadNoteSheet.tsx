@@ -1,7 +1,9 @@
 import type {Lead} from '@foyer/contract';
 import type {ReactElement} from 'react';
-import {useUpdateLeadMutation} from '../../api/leads';
 import {PromptSheet} from '../../containers/PromptSheet';
+import type {MutationResult} from '../../containers/results';
+import {useAppDispatch} from '../../store/hooks';
+import {enqueueWrite} from '../../store/outboxSlice';
 
 export function LeadNoteSheet({
   lead,
@@ -10,7 +12,20 @@ export function LeadNoteSheet({
   lead: Lead;
   onClose: () => void;
 }): ReactElement {
-  const [updateLead] = useUpdateLeadMutation();
+  const dispatch = useAppDispatch();
+
+  async function queueNote(note: string): Promise<MutationResult> {
+    return {
+      data: dispatch(
+        enqueueWrite({
+          name: 'updateLead',
+          request: {id: lead.id, note},
+          orderingKey: `lead:${lead.id}`,
+        }),
+      ),
+    };
+  }
+
   return (
     <PromptSheet
       title={lead.name}
@@ -19,7 +34,7 @@ export function LeadNoteSheet({
       submitLabel="Save note"
       initialText={lead.note}
       isOptional
-      onSubmit={note => updateLead({id: lead.id, note})}
+      onSubmit={queueNote}
       onClose={onClose}
     />
   );

@@ -26,6 +26,9 @@ export function LeadsScreen(): ReactElement {
   const now = useNow();
   const [exportLeads] = useExportLeadsMutation();
   const [notedLead, setNotedLead] = useState<Lead>();
+  const queuedNotes = new Map(
+    useOutboxItems('updateLead').map(({request}) => [request.id, request.note]),
+  );
   const queuedCount = useOutboxItems('scanVisitor').filter(
     item => !item.refusal,
   ).length;
@@ -63,6 +66,12 @@ export function LeadsScreen(): ReactElement {
       }>
       <QueryList
         query={query}
+        selectItems={leads =>
+          leads.map(lead => ({
+            ...lead,
+            note: queuedNotes.get(lead.id) ?? lead.note,
+          }))
+        }
         getKey={lead => lead.id}
         renderItem={renderLead}
         header={

@@ -1,8 +1,6 @@
 import {
-  formatCount,
   formatUkClock,
   formatUkSlot,
-  HOUR_MS,
   listSlotTimes,
   type SponsorSlot,
 } from '@foyer/contract';
@@ -12,29 +10,23 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
 import {useAgendaState} from '../../api/agenda';
-import {toFailure} from '../../api/failure';
-import {
-  useCreateSlotRangeMutation,
-  useListMySlotsQuery,
-  useRemoveSlotMutation,
-} from '../../api/sponsors';
+import {useListMySlotsQuery, useRemoveSlotMutation} from '../../api/sponsors';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/DetailRow';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
-import {Sheet} from '../../components/Sheet';
-import {FieldError} from '../../components/TextField';
-import {TimeField} from '../../components/TimeField';
-import {showToast} from '../../components/toasts';
 import {QueryList} from '../../containers/QueryList';
 import {reportResult} from '../../containers/results';
 import {StackScreen} from '../../containers/StackScreen';
+import {useDoubleTapGuard} from '../../containers/useDoubleTapGuard';
 import {useNow} from '../../store/useNow';
+import {SlotRangeSheet} from './SlotRangeSheet';
 
 export function SlotsScreen(): ReactElement {
   const now = useNow();
   const event = useAgendaState().data?.event;
+  const runGuarded = useDoubleTapGuard();
   const [removeSlot] = useRemoveSlotMutation();
   const [isAdding, setIsAdding] = useState(false);
   const firstTime =
@@ -51,7 +43,9 @@ export function SlotsScreen(): ReactElement {
             <IconButton
               icon={TrashIcon}
               label={`Remove the ${formatUkClock(startsAt)} slot`}
-              onPress={async () => reportResult(await removeSlot({id}))}
+              onPress={() =>
+                runGuarded(() => removeSlot({id}).then(reportResult))
+              }
             />
           )}
         </DetailRow>
@@ -93,62 +87,5 @@ export function SlotsScreen(): ReactElement {
         />
       )}
     </StackScreen>
-  );
-}
-
-function SlotRangeSheet({
-  firstTime,
-  onClose,
-}: {
-  firstTime: string;
-  onClose: () => void;
-}): ReactElement {
-  const [createSlotRange, {error}] = useCreateSlotRangeMutation();
-  const [startsAt, setStartsAt] = useState(firstTime);
-  const [endsAt, setEndsAt] = useState(
-    new Date(Date.parse(firstTime) + HOUR_MS).toISOString(),
-  );
-
-  async function offerRange(): Promise<void> {
-    const {data} = await createSlotRange({startsAt, endsAt});
-    if (data) {
-      showToast(
-        `${formatCount(data.items.length, 'slot')} on offer in that range`,
-      );
-      onClose();
-    }
-  }
-
-  const errorText =
-    endsAt <= startsAt
-      ? 'The end must be after the start.'
-      : error && toFailure(error).message;
-  return (
-    <Sheet
-      title="Add slots"
-      onClose={onClose}
-      footer={
-        <>
-          <FieldError message={errorText} />
-          <Button
-            label="Offer these slots"
-            isDisabled={endsAt <= startsAt}
-            onPress={offerRange}
-          />
-        </>
-      }>
-      <TimeField
-        label="From"
-        value={startsAt}
-        minuteInterval={15}
-        onChange={setStartsAt}
-      />
-      <TimeField
-        label="Until"
-        value={endsAt}
-        minuteInterval={15}
-        onChange={setEndsAt}
-      />
-    </Sheet>
   );
 }

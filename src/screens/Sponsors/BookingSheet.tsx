@@ -13,7 +13,6 @@ import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {SlotPicker} from '../../components/SlotPicker';
 import {FieldError} from '../../components/TextField';
-import {showToast} from '../../components/toasts';
 import {QueryView} from '../../containers/QueryView';
 import {useMeetingViews} from '../../containers/useMeetingViews';
 import {useNow} from '../../store/useNow';
@@ -43,7 +42,6 @@ export function BookingSheet({sponsor, onClose}: Props): ReactElement {
 
   async function bookChosenSlot(): Promise<void> {
     if (chosenSlot && (await bookSlot({id: chosenSlot.id})).data) {
-      showToast(`Demo booked for ${formatUkClock(chosenSlot.startsAt)}`);
       onClose();
     }
   }

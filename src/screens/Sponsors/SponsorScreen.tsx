@@ -45,9 +45,7 @@ function SponsorDetail({sponsor}: {sponsor: Sponsor}): ReactElement {
   const {id, name, stand, logoKey, description, links, quiz} = sponsor;
   const booking = useMeetingViews().find(
     meeting =>
-      meeting.isWithSponsor &&
-      meeting.sponsorId === id &&
-      meeting.status === 'accepted',
+      meeting.isWithSponsor && meeting.sponsorId === id && meeting.isLive,
   );
 
   return (

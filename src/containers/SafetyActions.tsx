@@ -3,14 +3,18 @@ import {useNavigation} from '@react-navigation/native';
 import BanIcon from 'lucide-react-native/icons/ban';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import {type ReactElement, useState} from 'react';
-import {useBlockUserMutation} from '../../api/safety';
-import {Button} from '../../components/Button';
-import {useConfirmation} from '../../components/ConfirmDialog';
-import {ButtonRow} from '../../components/layout';
-import {ReportSheet} from '../../containers/ReportSheet';
-import {reportResult} from '../../containers/results';
+import {useBlockUserMutation} from '../api/safety';
+import {Button} from '../components/Button';
+import {useConfirmation} from '../components/ConfirmDialog';
+import {ButtonRow} from '../components/layout';
+import {ReportSheet} from './ReportSheet';
+import {reportResult} from './results';
 
-export function SafetyActions({person}: {person: Person}): ReactElement {
+export function SafetyActions({
+  person,
+}: {
+  person: Pick<Person, 'id' | 'name'>;
+}): ReactElement {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const [blockUser] = useBlockUserMutation();
