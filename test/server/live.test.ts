@@ -1,5 +1,7 @@
 import {UNAUTHORISED_CLOSE_CODE} from '@foyer/contract';
+import {range} from 'es-toolkit';
 import sql from 'sql-template-tag';
+import {createAnnouncement} from '../../server/src/areas/agenda/announcements';
 import {openTestPoll} from '../support/scenarios';
 import {expect, test} from '../support/serverTest';
 import {TestClient} from '../support/testClient';
@@ -111,4 +113,25 @@ test('a revocation missed while the database connections were cut still takes ef
 
   await live.closeCode;
   await expect(user.call('getMe')).rejects.toThrow('401 revoked');
+});
+
+test('events that exceed one notification all reach another server, in order', async ({
+  server,
+}) => {
+  const otherServer = await startTestServer(server.databaseUrl);
+  const live = await (await otherServer.createUser()).openSocket();
+  const texts = range(12).map(index => `${index}\n'\\${'€'.repeat(490)}`);
+
+  await server.database.runTransaction(async transaction => {
+    for (const text of texts) {
+      await createAnnouncement(transaction, text, server.clock.getNow());
+    }
+  });
+
+  await expect
+    .poll(() =>
+      live.listEvents('announcement.new').map(event => event.announcement.text),
+    )
+    .toEqual(texts);
+  await otherServer.stop();
 });

@@ -4,6 +4,9 @@ import type {LiveEvent} from '@foyer/contract';
 
 export const BUS_CHANNEL = 'foyer';
 
+// PostgreSQL refuses a NOTIFY payload of 8,000 bytes.
+const MAX_PAYLOAD_BYTES = 7999;
+
 export type Audience =
   'everyone' | 'editors' | {sponsorId: string} | {userIds: string[]};
 
@@ -56,18 +59,28 @@ export class Bus extends EventEmitter<BusEvents> {
     }
   }
 
-  encodePayload(message: BusMessage): string {
-    return JSON.stringify({origin: this.origin, message});
+  /** Packs `messages`, one on each line after the origin, into as few NOTIFY payloads as fit. */
+  encodePayloads(messages: BusMessage[]): string[] {
+    const payloads: string[] = [];
+    let byteCount = Infinity;
+    for (const message of messages) {
+      const line = `\n${JSON.stringify(message)}`;
+      const lineBytes = Buffer.byteLength(line);
+      if (byteCount + lineBytes > MAX_PAYLOAD_BYTES) {
+        payloads.push(this.origin);
+        byteCount = this.origin.length;
+      }
+      payloads[payloads.length - 1] += line;
+      byteCount += lineBytes;
+    }
+    return payloads;
   }
 
   /** Skips this process's own messages, which were delivered at commit. */
   receivePayload(payload: string): void {
-    const {origin, message} = JSON.parse(payload) as {
-      origin: string;
-      message: BusMessage;
-    };
-    if (origin !== this.origin) {
-      this.deliverMessage(message);
+    if (!payload.startsWith(this.origin)) {
+      const [, ...lines] = payload.split('\n');
+      lines.forEach(line => this.deliverMessage(JSON.parse(line)));
     }
   }
 }

@@ -12,7 +12,7 @@ import {
 } from './bus';
 import {hashText} from './secrets';
 
-// Keeps a NOTIFY payload below PostgreSQL's limit of 8,000 bytes.
+// Keeps each message within one NOTIFY payload.
 const USER_IDS_PER_MESSAGE = 100;
 
 // Rows use the contract's types: ISO strings for times and numbers for counts.
@@ -151,10 +151,9 @@ export class Database extends Queryable {
 
   /** Notifies other processes and commits, in one round trip. */
   private buildCommitStatement({busMessages}: Transaction): string {
-    const notifications = busMessages.map(
-      message =>
-        `NOTIFY ${BUS_CHANNEL}, ${pg.escapeLiteral(this.bus.encodePayload(message))}`,
-    );
+    const notifications = this.bus
+      .encodePayloads(busMessages)
+      .map(payload => `NOTIFY ${BUS_CHANNEL}, ${pg.escapeLiteral(payload)}`);
     return [...notifications, 'COMMIT'].join(';');
   }
 }
