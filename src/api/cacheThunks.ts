@@ -1,9 +1,4 @@
-import {
-  type Access,
-  type EndpointName,
-  endpoints,
-  type ResourceName,
-} from '@foyer/contract';
+import type {EndpointName, ResourceName} from '@foyer/contract';
 import type {ThunkAction, UnknownAction, Middleware} from '@reduxjs/toolkit';
 import {isRejectedWithValue} from '@reduxjs/toolkit';
 import type {QueryCacheKey} from '@reduxjs/toolkit/query';
@@ -69,11 +64,12 @@ export function refetchIfInFlight(
   };
 }
 
-/** Removes the cached responses of every endpoint that needs `access`. */
-export function removeCachedQueries(access: Access): ApiThunk<void> {
+export function removeCachedQueries(
+  shouldRemove: (name: EndpointName) => boolean,
+): ApiThunk<void> {
   return (dispatch, getState) => {
     for (const [cacheKey, query] of Object.entries(getState().api.queries)) {
-      if (endpoints[query?.endpointName as EndpointName]?.access === access) {
+      if (shouldRemove(query?.endpointName as EndpointName)) {
         dispatch(
           baseApi.internalActions.removeQueryResult({
             queryCacheKey: cacheKey as QueryCacheKey,

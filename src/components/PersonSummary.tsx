@@ -21,8 +21,14 @@ export function PersonSummary({
     <Row>
       <Avatar name={name} photoKey={photoKey} isLogo={isLogo} />
       <Fill>
-        <AppText variant="strong">{name}</AppText>
-        {position !== '' && <AppText variant="detail">{position}</AppText>}
+        <AppText variant="strong" numberOfLines={3}>
+          {name}
+        </AppText>
+        {position !== '' && (
+          <AppText variant="detail" numberOfLines={4}>
+            {position}
+          </AppText>
+        )}
       </Fill>
       {children}
     </Row>

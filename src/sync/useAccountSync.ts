@@ -1,3 +1,4 @@
+import {endpoints} from '@foyer/contract';
 import type {ResourceName} from '@foyer/contract';
 import {memoize, noop, throttle} from 'es-toolkit';
 import {useEffect, useMemo} from 'react';
@@ -37,10 +38,14 @@ export function useAccountSync(): void {
   // A console's data must not outlive the role that gave access to it.
   useEffect(() => {
     if (role && !sponsorId) {
-      dispatch(removeCachedQueries('sponsor'));
+      dispatch(
+        removeCachedQueries(name => endpoints[name].access === 'sponsor'),
+      );
     }
     if (role && role !== 'editor') {
-      dispatch(removeCachedQueries('editor'));
+      dispatch(
+        removeCachedQueries(name => endpoints[name].access === 'editor'),
+      );
       clearDoorList(storage).catch(noop);
     }
   }, [dispatch, storage, role, sponsorId]);

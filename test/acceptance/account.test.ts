@@ -169,3 +169,19 @@ test('deleting the account signs the user out', async ({openPhone}) => {
   await expect(phone.getText('Welcome to Foyer')).toBeVisible();
   await expect(phone.user.call('getMe')).rejects.toThrow('401');
 });
+
+test('a crash caused by cached data is cleared by restarting', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(attendee);
+  await phone.page.addInitScript(() => {
+    localStorage['app/a/persist:cache'] = localStorage[
+      'app/a/persist:cache'
+    ].replaceAll('speakers', 'damaged');
+  });
+  await phone.restartApp('speakers');
+
+  await phone.tapControl('Restart Foyer');
+
+  await expect(phone.getText('Now and next')).toBeVisible();
+});

@@ -192,6 +192,14 @@ test.describe('every screen passes axe and fits each width and text size', () =>
     ]);
   });
 
+  test('a loading state', async ({openPhone}) => {
+    const phone = await openPhone(attendee);
+    await phone.openTab('Agenda');
+    await phone.setNetwork('hanging');
+    await phone.openTab('People');
+    await auditScreen(phone, 'loading-directory', {spinnerCount: 1});
+  });
+
   test('very long, accented and right-to-left names', async ({
     openPhone,
     server,

@@ -15,7 +15,7 @@ export async function toggleReminder(phone, title) {
 
 export async function searchDirectoryFor(phone, text) {
   await phone.openTab('People');
-  await phone.fillField('Search name, company or interest', text);
+  await phone.fillField('Name, company or interest', text);
 }
 
 export async function openProfile(phone, name) {

@@ -100,8 +100,10 @@ export async function listAxeViolations(page) {
 }
 
 /** Checks the current screen with axe, and at each width and text size. Set SCREENSHOT_DIRECTORY to keep pictures. */
-export async function auditScreen({page}, name) {
-  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
+export async function auditScreen({page}, name, {spinnerCount = 0} = {}) {
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(
+    spinnerCount,
+  );
   await page.waitForFunction(() =>
     [
       ...document.querySelectorAll(

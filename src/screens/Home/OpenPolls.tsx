@@ -1,9 +1,11 @@
+import {getUkDate} from '@foyer/contract';
 import {formatCount, getVoteCount, type VotablePoll} from '@foyer/contract';
 import {useNavigation} from '@react-navigation/native';
 import ChartColumnIcon from 'lucide-react-native/icons/chart-column';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import {memo, type ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {useAgendaState} from '../../api/agenda';
 import {usePollsState} from '../../api/polls';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -11,6 +13,7 @@ import {Chip} from '../../components/Chip';
 import {Column, Row, WrapRow} from '../../components/layout';
 import {palette} from '../../constants/theme';
 import {useOutboxItems} from '../../store/hooks';
+import {useNow} from '../../store/useNow';
 import {useLiveEvent} from '../../sync/listeners';
 
 const PollPrompt = memo(({poll}: {poll: VotablePoll}): ReactElement => {
@@ -41,8 +44,15 @@ const PollPrompt = memo(({poll}: {poll: VotablePoll}): ReactElement => {
 });
 
 export function OpenPolls(): ReactElement | null {
-  const polls =
-    usePollsState().data?.items.filter(poll => poll.status === 'open') ?? [];
+  const eventDate = useAgendaState().data?.event.date;
+  const isEventDay = getUkDate(useNow()) === eventDate;
+  // A poll that was left open on the event's day does not stay on Home afterwards.
+  const polls = (usePollsState().data?.items ?? []).filter(
+    ({status, openedAt}) =>
+      status === 'open' &&
+      openedAt &&
+      (isEventDay || getUkDate(openedAt) !== eventDate),
+  );
   useLiveEvent('poll.opened', ({poll}) =>
     AccessibilityInfo.announceForAccessibility(`New poll: ${poll.question}`),
   );

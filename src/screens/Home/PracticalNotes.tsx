@@ -25,7 +25,7 @@ function useAnnouncementGroups(): {
   const announcements = useAnnouncementsState().data?.items ?? [];
   const now = useNow();
   const [newest, ...others] = announcements;
-  return newest && now - Date.parse(newest.createdAt) < PROMINENT_MS
+  return newest && Math.abs(now - Date.parse(newest.createdAt)) < PROMINENT_MS
     ? {latest: newest, earlier: others}
     : {latest: undefined, earlier: announcements};
 }

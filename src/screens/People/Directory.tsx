@@ -73,7 +73,7 @@ export function Directory(): ReactElement {
     <>
       <ListToolbar>
         <SearchBar
-          label="Search name, company or interest"
+          label="Name, company or interest"
           value={searchText}
           onChange={setSearchText}
         />
