@@ -82,7 +82,8 @@ export const doorEndpoints = {
     method: 'GET',
     path: '/door/conflicts',
     access: 'editor',
-    summary: 'Lists second admissions and admissions after revocation.',
+    summary:
+      'Lists second admissions and admissions after a revocation or transfer.',
     response: createListSchema(doorConflictSchema),
   },
 } as const satisfies EndpointTable;

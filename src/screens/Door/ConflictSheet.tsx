@@ -21,8 +21,8 @@ export function ConflictSheet({
   return (
     <Sheet title="Conflicts" onClose={onClose}>
       <AppText variant="detail">
-        Admissions made while a lane was out of date. Each person is counted
-        once.
+        Admissions made while a lane was out of date. No ticket is counted
+        twice.
       </AppText>
       {conflicts.map(({id, name, outcome, scannedAt, scannedBy}) => (
         <DetailRow
