@@ -10,7 +10,7 @@ const CONFIRMATION_WORD = 'erase';
 // The tables that deleting from `users` does not empty, in foreign key order.
 // Questions and announcements are free text, which can name people.
 const PERSONAL_TABLES = [
-'blocks',
+  'blocks',
   'announcements',
   'questions',
   'reports',
