@@ -17,7 +17,7 @@ import {describeOn} from './support/platforms';
 import {scenario} from './support/scenario';
 import {startServerProcess} from './support/serverProcess';
 import {createStandInServices} from './support/standInServices';
-import {unrefTimeouts} from './support/timeouts';
+import {trackTimeouts} from './support/timeouts';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -31,15 +31,19 @@ configure({asyncUtilTimeout: 15_000});
 const realFetch = global.fetch;
 let server;
 let services;
+let cancelTimeouts;
 
 beforeAll(async () => {
   // Responses from a real server arrive outside `act`, which React would warn about.
   global.IS_REACT_ACT_ENVIRONMENT = false;
-  unrefTimeouts();
+  cancelTimeouts = trackTimeouts();
   server = await startServerProcess();
 });
 
-afterAll(() => server.stop());
+afterAll(async () => {
+  await server.stop();
+  cancelTimeouts();
+});
 
 beforeEach(() => {
   global.fetch = realFetch;

@@ -1,8 +1,18 @@
 /**
- * Stops later timeouts from keeping Node running. The app's store lives as long as
- * its process, so its cache expiry timeouts would prevent Jest from exiting.
+ * Returns a function that cancels every pending timeout. The app's cache expiry and
+ * animation frames would otherwise keep Jest running, or fire after its teardown.
  */
-export function unrefTimeouts() {
+export function trackTimeouts() {
   const realSetTimeout = global.setTimeout;
-  global.setTimeout = (...args) => realSetTimeout(...args).unref();
+  const timeouts = [];
+  global.setTimeout = (...parameters) => {
+    const timeout = realSetTimeout(...parameters);
+    timeouts.push(timeout);
+    return timeout;
+  };
+  return () => {
+    // A callback that is already running must not schedule another.
+    global.setTimeout = () => undefined;
+    timeouts.forEach(timeout => clearTimeout(timeout));
+  };
 }
