@@ -166,12 +166,10 @@ test('a question that moves under the editor’s finger is briefly locked', asyn
   openPhone,
 }) => {
   const phone = await openPhone(editor);
-  await phone.tapButtons(
-    'Editor console',
-    /Question queue/,
-    'Back',
-    /Question queue/,
-  );
+  await phone.tapButtons('Editor console', /Question queue/);
+  await expect(phone.getText('Waiting (2)')).toBeVisible();
+  // Opened from the cache, the list counts as settled at once.
+  await phone.tapButtons('Back', /Question queue/);
   const lockedCard = phone.page.waitForFunction(
     () =>
       document.body.innerText.includes('Waiting (1)') &&
