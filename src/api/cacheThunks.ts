@@ -32,7 +32,7 @@ export function selectActiveQueries({api}: ApiState): ActiveQuery[] {
 export function refetchQuery({
   name,
   request,
-}: ActiveQuery): ApiThunk<Promise<unknown>> {
+}: Pick<ActiveQuery, 'name' | 'request'>): ApiThunk<Promise<unknown>> {
   return async dispatch =>
     dispatch(
       baseApi.util.prefetch(name as never, request as never, {force: true}),

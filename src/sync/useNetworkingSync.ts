@@ -1,5 +1,6 @@
 import type {Message} from '@foyer/contract';
 import {orderBy, uniqBy} from 'es-toolkit';
+import {refetchQuery} from '../api/cacheThunks';
 import {messagesApi} from '../api/messages';
 import {useAppStore} from '../store/hooks';
 import {useLiveEvent, useWriteSent} from './listeners';
@@ -7,7 +8,7 @@ import {useLiveEvent, useWriteSent} from './listeners';
 export function useNetworkingSync(): void {
   const store = useAppStore();
   const {dispatch} = store;
-  const {invalidateTags, updateQueryData, prefetch, selectCachedArgsForQuery} =
+  const {invalidateTags, updateQueryData, selectCachedArgsForQuery} =
     messagesApi.util;
 
   // Invalidating a thread that is not open would remove it from the cache, so it is refetched instead.
@@ -24,7 +25,7 @@ export function useNetworkingSync(): void {
       await dispatch(
         messagesApi.util.getRunningQueryThunk('listMessages', request),
       );
-      await dispatch(prefetch('listMessages', request, {force: true}));
+      await dispatch(refetchQuery({name: 'listMessages', request}));
     }
   }
   useLiveEvent('message.new', refetchConversation);
